@@ -6,6 +6,11 @@ export const MAX_NOTE_LENGTH = 5_000;
 export const MAX_CHAPTER_TEXT_LENGTH = 60_000;
 export const MAX_REGENERATIONS_PER_DAY = 3;
 export const AI_TIMEOUT_MS = 45_000;
+export const MAX_CHAPTER_SUMMARY_LENGTH = 1_200;
+export const MAX_CHAPTER_CHARACTER_COUNT = 12;
+export const MAX_CHARACTER_NAME_LENGTH = 80;
+export const MAX_SUMMARISED_CHAPTER_COUNT = 5_000;
+export const INSIGHT_REFRESH_CHAPTER_COUNT = 3;
 
 export const FONT_SIZE_RANGE = { min: 12, max: 28 } as const;
 export const LINE_HEIGHT_RANGE = { min: 1.2, max: 2 } as const;

@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+
+import {
+  insightsRequestSchema,
+  insightsResponseSchema,
+  storySoFarRequestSchema,
+  storySoFarResponseSchema,
+  summariseChapterRequestSchema,
+  summariseChapterResponseSchema,
+} from './aiRequests';
+
+/** Every Cloud Function, by its deployed name. */
+export const endpoints = {
+  summariseChapter: {
+    request: summariseChapterRequestSchema,
+    response: summariseChapterResponseSchema,
+  },
+  storySoFar: { request: storySoFarRequestSchema, response: storySoFarResponseSchema },
+  insights: { request: insightsRequestSchema, response: insightsResponseSchema },
+};
+
+type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+/** What a caller passes, before defaults are applied. */
+export type EndpointInput<Name extends EndpointName> = z.input<Endpoints[Name]['request']>;
+export type EndpointRequest<Name extends EndpointName> = z.output<Endpoints[Name]['request']>;
+export type EndpointResponse<Name extends EndpointName> = z.output<Endpoints[Name]['response']>;
