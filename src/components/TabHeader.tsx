@@ -1,0 +1,26 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  overline: string;
+  title: string;
+}
+
+/** The header of a tab. `children` are its actions. */
+export function TabHeader({ overline, title, children }: PropsWithChildren<TabHeaderProps>) {
+  return (
+    <View className="flex-row items-center gap-2 px-5 pb-3 pt-3">
+      <View className="flex-1">
+        <Text variant="overline" numberOfLines={1}>
+          {overline}
+        </Text>
+        <Text variant="display" role="heading">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
