@@ -1,0 +1,6 @@
+import type { Clock } from './services';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
