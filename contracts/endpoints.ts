@@ -8,6 +8,7 @@ import {
   summariseChapterRequestSchema,
   summariseChapterResponseSchema,
 } from './aiRequests';
+import { personalityRequestSchema, personalitySchema } from './personality';
 
 /** Every Cloud Function, by its deployed name. */
 export const endpoints = {
@@ -17,6 +18,7 @@ export const endpoints = {
   },
   storySoFar: { request: storySoFarRequestSchema, response: storySoFarResponseSchema },
   insights: { request: insightsRequestSchema, response: insightsResponseSchema },
+  personality: { request: personalityRequestSchema, response: personalitySchema },
 };
 
 type Endpoints = typeof endpoints;
