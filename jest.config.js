@@ -80,7 +80,11 @@ module.exports = {
     createNodeProject('unit', ['**/*.test.ts', '!**/*.(emulator|browser).test.ts']),
     createScreenProject('ios', iosPreset),
     createScreenProject('android', androidPreset),
-    createNodeProject('emulator', ['**/*.emulator.test.ts']),
+    {
+      ...createNodeProject('emulator', ['**/*.emulator.test.ts']),
+      globalSetup: '<rootDir>/functions/testing/globalSetup.ts',
+      globalTeardown: '<rootDir>/functions/testing/globalTeardown.ts',
+    },
     createNodeProject('browser', ['**/*.browser.test.ts']),
   ],
 };

@@ -5,6 +5,8 @@ export const MAX_NOTE_LENGTH = 5_000;
 
 export const MAX_CHAPTER_TEXT_LENGTH = 60_000;
 export const MAX_REGENERATIONS_PER_DAY = 3;
+/** Per user. A 365-chapter book takes 385 calls, so two books leave room for retries. */
+export const MAX_LLM_CALLS_PER_DAY = 1_200;
 export const AI_TIMEOUT_MS = 45_000;
 export const MAX_CHAPTER_SUMMARY_LENGTH = 1_200;
 export const MAX_CHAPTER_CHARACTER_COUNT = 12;

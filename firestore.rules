@@ -1,0 +1,31 @@
+rules_version = '2';
+
+// The functions use the Admin SDK, which bypasses these rules. Whatever is not allowed here, such
+// as synced records, AI results, usage counters, `role` and `plan`, is written only by the server.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /users/{userId} {
+      function isOwner() {
+        // An ID token outlives its deleted account by up to an hour.
+        return request.auth != null
+          && request.auth.uid == userId
+          && !exists(/databases/$(database)/documents/deletedUsers/$(userId));
+      }
+
+      function isValidProfileUpdate(profile) {
+        let changedKeys = profile.diff(resource.data).affectedKeys();
+        return changedKeys.hasOnly(['displayName', 'dailyGoalMin', 'timezone'])
+          && profile.displayName is string && profile.displayName.size() <= 200
+          && profile.dailyGoalMin is int && profile.dailyGoalMin >= 5 && profile.dailyGoalMin <= 120
+          && profile.timezone is string && profile.timezone.size() <= 64;
+      }
+
+      allow read: if isOwner();
+      allow update: if isOwner() && isValidProfileUpdate(request.resource.data);
+
+      match /{collection}/{document=**} {
+        allow read: if isOwner();
+      }
+    }
+  }
+}

@@ -1,0 +1,9 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+export const adminApp = initializeApp();
+export const database = getFirestore(adminApp);
+
+export function getUserReference(userId: string) {
+  return database.collection('users').doc(userId);
+}

@@ -1,0 +1,5 @@
+/** esbuild's `text` loader turns a prompt file into a string. */
+declare module '*.md' {
+  const text: string;
+  export default text;
+}
