@@ -1,0 +1,34 @@
+import { convertToLocalDate } from './dayNumber';
+import type { ReadingDays } from './readingDays';
+
+export interface Streak {
+  current: number;
+  longest: number;
+  lastQualifyingDate: string | null;
+}
+
+/** `today` is a day number. */
+export function computeStreak(days: ReadingDays, today: number): Streak {
+  const qualifyingDays = [...days]
+    .filter(([, { isGoalMet }]) => isGoalMet)
+    .map(([dayNumber]) => dayNumber)
+    .sort((first, second) => first - second);
+
+  let runLength = 0;
+  let longest = 0;
+  let lastDay: number | null = null;
+  for (const dayNumber of qualifyingDays) {
+    runLength = lastDay === dayNumber - 1 ? runLength + 1 : 1;
+    longest = Math.max(longest, runLength);
+    lastDay = dayNumber;
+  }
+
+  if (lastDay === null) return { current: 0, longest: 0, lastQualifyingDate: null };
+  // After travelling west, `lastDay` can be later than `today`.
+  const isLapsed = today - lastDay > 1;
+  return {
+    current: isLapsed ? 0 : runLength,
+    longest,
+    lastQualifyingDate: convertToLocalDate(lastDay),
+  };
+}
