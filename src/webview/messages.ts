@@ -1,11 +1,13 @@
-import { z } from 'zod';
+// The page bundles this module. `zod/mini` is tree-shaken, whereas a value import of a schema from
+// contracts/ would add all of `zod` to the script that first text waits for.
+import * as z from 'zod/mini';
 
-import { highlightColorSchema } from '@contracts/annotation';
-import { chapterIndexSchema } from '@contracts/syncedRecord';
-import { appearanceSchema } from '@contracts/user';
+import type { HighlightColor } from '@contracts/annotation';
+import { FONT_SIZE_RANGE, LINE_HEIGHT_RANGE } from '@contracts/limits';
+import type { Appearance } from '@contracts/user';
 
-const textOffsetSchema = z.number().int().nonnegative();
-const textRangeSchema = z.object({ start: textOffsetSchema, end: textOffsetSchema });
+const indexSchema = z.int().check(z.nonnegative());
+const textRangeSchema = z.object({ start: indexSchema, end: indexSchema });
 /** In CSS pixels from the top left corner of the WebView. */
 const rectSchema = z.object({
   x: z.number(),
@@ -13,7 +15,20 @@ const rectSchema = z.object({
   width: z.number(),
   height: z.number(),
 });
-const chapterIndex = chapterIndexSchema;
+const turnDirectionSchema = z.enum(['forward', 'backward']);
+const highlightColorSchema = z.enum([
+  'yellow',
+  'green',
+  'blue',
+  'pink',
+]) satisfies z.ZodMiniType<HighlightColor>;
+const appearanceSchema = z.object({
+  theme: z.enum(['light', 'sepia', 'dark']),
+  font: z.enum(['literata', 'inter', 'atkinson']),
+  fontSize: z.number().check(z.gte(FONT_SIZE_RANGE.min), z.lte(FONT_SIZE_RANGE.max)),
+  lineHeight: z.number().check(z.gte(LINE_HEIGHT_RANGE.min), z.lte(LINE_HEIGHT_RANGE.max)),
+}) satisfies z.ZodMiniType<Appearance>;
+const chapterIndex = indexSchema;
 
 export const hostMessageSchema = z.discriminatedUnion('type', [
   z.object({
@@ -33,7 +48,7 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
     chapterIndex,
     html: z.string(),
     css: z.string(),
-    language: z.string().nullable(),
+    language: z.nullable(z.string()),
     direction: z.enum(['ltr', 'rtl']),
     writingMode: z.enum(['horizontal-tb', 'vertical-rl']),
     pageProgression: z.enum(['ltr', 'rtl']),
@@ -42,10 +57,10 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('goTo'),
     chapterIndex,
-    target: z.union([z.literal('start'), z.literal('end'), textOffsetSchema, textRangeSchema]),
+    target: z.union([z.literal('start'), z.literal('end'), indexSchema, textRangeSchema]),
   }),
-  z.object({ type: z.literal('turnPage'), direction: z.enum(['forward', 'backward']) }),
-  z.object({ type: z.literal('setImage'), imagePath: z.string(), dataUri: z.string().nullable() }),
+  z.object({ type: z.literal('turnPage'), direction: turnDirectionSchema }),
+  z.object({ type: z.literal('setImage'), imagePath: z.string(), dataUri: z.nullable(z.string()) }),
   /** A null `color` draws an underline, as for a quote or a note without a highlight. */
   z.object({
     type: z.literal('setHighlights'),
@@ -54,16 +69,20 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
       z.object({
         id: z.string(),
         range: textRangeSchema,
-        color: highlightColorSchema.nullable(),
+        color: z.nullable(highlightColorSchema),
         hasNote: z.boolean(),
       }),
     ),
   }),
   /** Shows `question` below the chapter's last line; null removes it. */
-  z.object({ type: z.literal('setQuestion'), chapterIndex, question: z.string().nullable() }),
+  z.object({ type: z.literal('setQuestion'), chapterIndex, question: z.nullable(z.string()) }),
   z.object({ type: z.literal('clearSelection') }),
 ]);
 export type HostMessage = z.infer<typeof hostMessageSchema>;
+export type HostMessageOf<Type extends HostMessage['type']> = Extract<HostMessage, { type: Type }>;
+export type Highlight = HostMessageOf<'setHighlights'>['highlights'][number];
+export type TurnDirection = z.infer<typeof turnDirectionSchema>;
+export type Rect = z.infer<typeof rectSchema>;
 
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -75,12 +94,12 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('pageChanged'),
     cause: z.enum(['forward', 'backward', 'jump', 'layout']),
     chapterIndex,
-    pageIndex: z.number().int().nonnegative(),
-    pageCount: z.number().int().positive(),
+    pageIndex: indexSchema,
+    pageCount: z.int().check(z.positive()),
     visibleRange: textRangeSchema,
   }),
   /** A page turn found no added chapter in `direction`. */
-  z.object({ type: z.literal('edgeReached'), direction: z.enum(['forward', 'backward']) }),
+  z.object({ type: z.literal('edgeReached'), direction: turnDirectionSchema }),
   z.object({ type: z.literal('imagesRequested'), imagePaths: z.array(z.string()) }),
   z.object({ type: z.literal('touched') }),
   z.object({ type: z.literal('centerTapped') }),
@@ -91,3 +110,4 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('questionTapped') }),
 ]);
 export type PageMessage = z.infer<typeof pageMessageSchema>;
+export type PageMessageOf<Type extends PageMessage['type']> = Extract<PageMessage, { type: Type }>;

@@ -1,0 +1,126 @@
+import type { Highlight, HostMessageOf } from '../messages';
+import { createScopedStyleSheet, removeJustification } from './bookStyles';
+import { ColumnGrid } from './ColumnGrid';
+import { ContentIndex } from './ContentIndex';
+import { createElement } from './dom';
+import { fitWideContent } from './fitContent';
+import { MarkLayer } from './MarkLayer';
+import { PageMap } from './PageMap';
+import { createQuestion } from './question';
+
+const SLIDE_TIMING = { duration: 280, easing: 'cubic-bezier(0.2, 0.75, 0.25, 1)' };
+const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+
+function createContent({ html, language, direction, chapterIndex }: HostMessageOf<'addChapter'>) {
+  const content = createElement('div', 'hitherto-content');
+  content.id = `hitherto-chapter-${chapterIndex}`;
+  content.lang = language ?? '';
+  content.dir = direction;
+  content.innerHTML = html;
+  for (const { style } of content.querySelectorAll<HTMLElement>('[style]')) {
+    removeJustification(style);
+  }
+  for (const link of content.querySelectorAll('[data-href]')) link.setAttribute('role', 'link');
+  return content;
+}
+
+/** One chapter's DOM. It fills the viewport, and is transparent wherever it has no text. */
+export class ChapterView {
+  readonly chapterIndex: number;
+  readonly element: HTMLElement;
+  readonly content: HTMLElement;
+  readonly index: ContentIndex;
+  readonly marks: MarkLayer;
+  /** The sign of the horizontal movement of a forward page turn. */
+  readonly forwardSign: 1 | -1;
+
+  private readonly isVertical: boolean;
+  private readonly track: HTMLElement;
+  private readonly footer = createElement('div', 'hitherto-chapter-footer');
+  private readonly grid: ColumnGrid;
+  private readonly styleSheet: CSSStyleSheet;
+  private highlights: Highlight[] = [];
+  private pageMap: PageMap | null = null;
+
+  constructor(chapter: HostMessageOf<'addChapter'>) {
+    this.chapterIndex = chapter.chapterIndex;
+    this.isVertical = chapter.writingMode === 'vertical-rl';
+    this.forwardSign = chapter.pageProgression === 'ltr' ? -1 : 1;
+    this.content = createContent(chapter);
+    this.index = new ContentIndex(this.content);
+    this.marks = new MarkLayer(this.index, this.isVertical);
+    this.styleSheet = createScopedStyleSheet(chapter.css, `#${this.content.id}`);
+    document.adoptedStyleSheets = [...document.adoptedStyleSheets, this.styleSheet];
+
+    // The wrapper leaves `content` without a sibling that a selector such as `body + *` could match.
+    const wrapper = createElement('div', '', this.content);
+    const columns = createElement('div', 'hitherto-columns', wrapper, this.footer);
+    const horizontalFlow = chapter.pageProgression === 'ltr' ? 'right' : 'left';
+    const flow = this.isVertical ? 'down' : horizontalFlow;
+    this.track = createElement('div', 'hitherto-track', this.marks.element, columns);
+    this.grid = new ColumnGrid(this.track, flow);
+    this.element = createElement('section', 'hitherto-chapter', this.track);
+    this.element.dataset.flow = flow;
+    this.element.inert = true;
+    this.element.hidden = true;
+  }
+
+  /** Lays the chapter out if no layout is current. */
+  get pages(): PageMap {
+    if (!this.pageMap) {
+      this.element.hidden = false;
+      fitWideContent(this.content, this.isVertical);
+      const { items, text } = this.index;
+      const end = text.length;
+      const footerItems = [...this.footer.children].map((node) => ({
+        node,
+        nodeOffset: end,
+        start: end,
+        end,
+      }));
+      this.pageMap = new PageMap(this.grid, [...items, ...footerItems], end);
+      this.marks.drawHighlights(this.highlights);
+    }
+    return this.pageMap;
+  }
+
+  /** Hides a chapter that is not current, so the browser does not lay it out until it is needed. */
+  invalidateLayout(): void {
+    this.pageMap = null;
+    this.element.hidden = this.element.inert;
+  }
+
+  setHighlights(highlights: Highlight[]): void {
+    this.highlights = highlights;
+    if (this.pageMap) this.marks.drawHighlights(highlights);
+  }
+
+  setQuestion(question: string | null): void {
+    this.footer.replaceChildren(...(question ? [createQuestion(question)] : []));
+  }
+
+  /** Shows a page `shift` pixels to the right of its resting position. */
+  placePage(pageIndex: number, shift: number): void {
+    for (const animation of this.track.getAnimations()) animation.cancel();
+    this.track.style.transform = this.getTransform(pageIndex, shift);
+  }
+
+  slidePage(pageIndex: number, startShift: number, endShift: number): void {
+    this.placePage(pageIndex, endShift);
+    if (reducedMotionQuery.matches) return;
+    const transform = [startShift, endShift].map((shift) => this.getTransform(pageIndex, shift));
+    this.track.animate({ transform }, SLIDE_TIMING);
+  }
+
+  dispose(): void {
+    this.element.remove();
+    document.adoptedStyleSheets = document.adoptedStyleSheets.filter(
+      (sheet) => sheet !== this.styleSheet,
+    );
+  }
+
+  private getTransform(pageIndex: number, shift: number): string {
+    const { x, y } = this.grid.getTranslation(this.pages.getColumn(pageIndex));
+    return `translate(${x + shift}px, ${y}px)`;
+  }
+}

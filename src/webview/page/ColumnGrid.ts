@@ -1,0 +1,47 @@
+import type { Point } from './rects';
+
+/** The direction in which a chapter's columns follow each other. Vertical text stacks them down. */
+export type ColumnFlow = 'right' | 'left' | 'down';
+
+/** Maps the viewport's coordinates to column indexes. One column and its gap are one page in size. */
+export class ColumnGrid {
+  /** `track` holds the columns, has the size of one page, and is translated to show a column. */
+  constructor(
+    private readonly track: HTMLElement,
+    private readonly flow: ColumnFlow,
+  ) {}
+
+  /** Returns a function that is valid until the track moves. */
+  createLocator(): (rect: DOMRect) => { firstColumn: number; lastColumn: number } {
+    const origin = this.track.getBoundingClientRect();
+    return (rect) => {
+      const [start, end, pageSize] = this.projectRect(rect, origin);
+      // The inset keeps a rect that touches a page's edge out of the adjacent column.
+      const inset = Math.min(1, (end - start) / 2);
+      return {
+        firstColumn: Math.floor((start + inset) / pageSize),
+        lastColumn: Math.floor((end - inset) / pageSize),
+      };
+    };
+  }
+
+  /** Returns the translation of the track that shows `column`. */
+  getTranslation(column: number): Point {
+    const { offsetWidth, offsetHeight } = this.track;
+    if (this.flow === 'down') return { x: 0, y: -column * offsetHeight };
+    return { x: column * (this.flow === 'right' ? -offsetWidth : offsetWidth), y: 0 };
+  }
+
+  private projectRect(rect: DOMRect, origin: DOMRect): [start: number, end: number, size: number] {
+    // The origin's own size is imprecise under a fractional translation.
+    const [width, height] = [Math.round(origin.width), Math.round(origin.height)];
+    switch (this.flow) {
+      case 'right':
+        return [rect.left - origin.left, rect.right - origin.left, width];
+      case 'left':
+        return [origin.right - rect.right, origin.right - rect.left, width];
+      case 'down':
+        return [rect.top - origin.top, rect.bottom - origin.top, height];
+    }
+  }
+}

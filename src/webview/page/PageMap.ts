@@ -1,0 +1,112 @@
+import type { TextRange } from '@/epub/types';
+
+import type { ColumnGrid } from './ColumnGrid';
+import type { ContentItem } from './ContentIndex';
+import { createTextRange, hasArea } from './dom';
+
+/** The content that stays on the page when the layout changes: a text offset or a textless box. */
+export type Anchor = number | Element | 'start' | 'end';
+
+interface MeasuredItem extends ContentItem {
+  firstColumn: number;
+  lastColumn: number;
+}
+
+function measureItem({ node, nodeOffset, start, end }: ContentItem): DOMRect {
+  const target =
+    node instanceof Text ? createTextRange(node, start - nodeOffset, end - nodeOffset) : node;
+  return target.getBoundingClientRect();
+}
+
+/** One layout of a chapter. A page is a column that has content, so no page is blank. */
+export class PageMap {
+  private readonly items: MeasuredItem[] = [];
+  private readonly columns: number[];
+
+  constructor(
+    private readonly grid: ColumnGrid,
+    items: ContentItem[],
+    private readonly textLength: number,
+  ) {
+    const locateRect = grid.createLocator();
+    const columns = new Set<number>();
+    for (const item of items) {
+      const rect = measureItem(item);
+      const { firstColumn, lastColumn } = locateRect(rect);
+      if (!hasArea(rect) || firstColumn < 0) continue;
+      this.items.push({ ...item, firstColumn, lastColumn });
+      for (let column = firstColumn; column <= lastColumn; column++) columns.add(column);
+    }
+    this.columns = [...columns].sort((first, second) => first - second);
+  }
+
+  get pageCount(): number {
+    return Math.max(this.columns.length, 1);
+  }
+
+  getColumn(pageIndex: number): number {
+    return this.columns[pageIndex] ?? 0;
+  }
+
+  findPage(anchor: Anchor): number {
+    if (anchor === 'start' || anchor === 0) return 0;
+    const pageIndex = anchor === 'end' ? -1 : this.columns.indexOf(this.findColumn(anchor));
+    return pageIndex === -1 ? this.pageCount - 1 : pageIndex;
+  }
+
+  /** Returns the first content of a page. */
+  getAnchor(pageIndex: number): Anchor {
+    if (pageIndex === 0) return 'start';
+    const node = this.findFirstItem(pageIndex)?.node;
+    return node instanceof Element ? node : this.findPageStart(pageIndex);
+  }
+
+  /** The ranges of consecutive pages adjoin, and together they cover the whole text. */
+  getTextRange(pageIndex: number): TextRange {
+    return { start: this.findPageStart(pageIndex), end: this.findPageStart(pageIndex + 1) };
+  }
+
+  private findFirstItem(pageIndex: number): MeasuredItem | undefined {
+    const column = this.columns[pageIndex] ?? Infinity;
+    return this.items.find((item) => item.lastColumn >= column);
+  }
+
+  private findPageStart(pageIndex: number): number {
+    if (pageIndex === 0) return 0;
+    const item = this.findFirstItem(pageIndex);
+    if (!item) return this.textLength;
+
+    const column = this.getColumn(pageIndex);
+    let [low, high] = [item.start, item.firstColumn >= column ? item.start : item.end];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.locateCharacter(item, middle) < column) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private findColumn(anchor: number | Element): number {
+    if (anchor instanceof Element) {
+      return this.grid.createLocator()(anchor.getBoundingClientRect()).firstColumn;
+    }
+    const item =
+      this.items.find(({ start, end }) => start <= anchor && anchor < end) ??
+      this.items.find(({ start }) => start >= anchor);
+    return item ? this.locateCharacter(item, Math.max(anchor, item.start)) : -1;
+  }
+
+  /** Returns the column of the first visible character at or after `textOffset`. */
+  private locateCharacter(item: MeasuredItem, textOffset: number): number {
+    const { node, nodeOffset, firstColumn, lastColumn } = item;
+    if (!(node instanceof Text) || firstColumn === lastColumn) return firstColumn;
+
+    for (let offset = textOffset; offset < item.end; offset++) {
+      const range = createTextRange(node, offset - nodeOffset, offset - nodeOffset + 1);
+      // A line's first character also reports the hyphen, or an empty rect, on the previous line.
+      const rect = [...range.getClientRects()].findLast(hasArea);
+      if (rect) return this.grid.createLocator()(rect).firstColumn;
+    }
+    return lastColumn;
+  }
+}

@@ -1,0 +1,101 @@
+:root {
+  --block-margin: 8px;
+  --text-width: calc(var(--page-width) - 2 * var(--side-margin));
+  --text-height: calc(var(--page-height) - 2 * var(--block-margin));
+
+  background: var(--background);
+  color: var(--text);
+  font: var(--font-size) / var(--line-height) var(--font-family);
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-touch-callout: none;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+.hitherto-viewport {
+  position: fixed;
+  inset: 0;
+  overflow: clip;
+}
+
+/* `touch-action` applies only up to the nearest scroll container, which a chapter is. */
+.hitherto-viewport,
+.hitherto-chapter {
+  touch-action: none;
+}
+
+.hitherto-chapter,
+.hitherto-track {
+  position: absolute;
+  top: 0;
+  left: 0;
+  width: var(--page-width);
+  height: var(--page-height);
+}
+
+.hitherto-chapter {
+  overflow: hidden;
+}
+
+/* Unlike `hidden`, `clip` cannot be scrolled by dragging a selection handle to the edge. */
+[data-has-selection] .hitherto-chapter {
+  overflow: clip;
+}
+
+.hitherto-track {
+  will-change: transform;
+}
+
+/* WebKit creates no columns for `column-count: 1`, so the size of a column is given instead. */
+.hitherto-columns {
+  position: absolute;
+  top: var(--block-margin);
+  left: var(--side-margin);
+  width: var(--text-width);
+  height: var(--text-height);
+  column-width: var(--text-width);
+  column-gap: calc(2 * var(--side-margin));
+  column-fill: auto;
+}
+
+[data-flow='left'] {
+  direction: rtl;
+}
+
+[data-flow='down'] .hitherto-columns {
+  writing-mode: vertical-rl;
+  column-width: var(--text-height);
+  column-gap: calc(2 * var(--block-margin));
+}
+
+::selection {
+  background: color-mix(in srgb, var(--accent) 30%, transparent);
+}
+
+.hitherto-screen-reader-controls button {
+  position: fixed;
+  top: 0;
+  z-index: 1;
+  width: 44px;
+  height: 44px;
+  overflow: hidden;
+  opacity: 0;
+  pointer-events: none;
+  user-select: none;
+}
+
+.hitherto-screen-reader-controls button:nth-child(1) {
+  left: calc(50% - 22px);
+}
+
+.hitherto-screen-reader-controls button:nth-child(3) {
+  right: 0;
+}
