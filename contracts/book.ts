@@ -36,6 +36,8 @@ export const readingPositionSchema = syncedRecordSchema.extend({
   percentBook: percentSchema,
   /** Fraction of the chapter's text before the current page, from 0 to 1. */
   chapterFraction: z.number().min(0).max(1),
+  /** The `chapterFraction` from which the reader has paged forward without a jump. */
+  scrollStartFraction: z.number().min(0).max(1).optional(),
   /** Whether the current page is the chapter's last page. */
   isChapterEnd: z.boolean(),
 });
