@@ -85,6 +85,11 @@ module.exports = {
       globalSetup: '<rootDir>/functions/testing/globalSetup.ts',
       globalTeardown: '<rootDir>/functions/testing/globalTeardown.ts',
     },
-    createNodeProject('browser', ['**/*.browser.test.ts']),
+    createNodeProject('browser', ['**/*.browser.test.ts', '!**/e2e/**']),
+    {
+      ...createNodeProject('e2e', ['**/e2e/**/*.browser.test.ts']),
+      globalSetup: '<rootDir>/e2e/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/e2e/support/globalTeardown.ts',
+    },
   ],
 };

@@ -1,0 +1,11 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { AppTabBar } from '@/features/shell/AppTabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

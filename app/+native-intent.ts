@@ -1,0 +1,1 @@
+export { dropOauthRedirect as redirectSystemPath } from '@/services/auth/oauthRedirect';

@@ -1,0 +1,28 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import type { AuthService, Services } from '@/services/services';
+import { systemClock } from '@/services/systemClock';
+
+import { createEmulatorAuth } from './auth/createEmulatorAuth';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { addFailureModes } from './fakes/addFailureModes';
+import { SERVER_ADDRESSES } from './serverAddresses';
+
+/** A phone keeps its real services, so that development exercises them. */
+function createPhoneServices(auth: AuthService) {
+  const services = createDeviceServices(auth);
+  return { ...services, bookStore: addFailureModes(services.bookStore) };
+}
+
+export async function createDevServices() {
+  const auth = createEmulatorAuth();
+  return {
+    ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices(auth)),
+    auth,
+    clock: systemClock,
+    functionsBaseUrl: SERVER_ADDRESSES.functionsBaseUrl,
+    catalogueBaseUrl: SERVER_ADDRESSES.catalogueBaseUrl,
+    aiProviderName: process.env.EXPO_PUBLIC_AI_PROVIDER_NAME ?? 'the AI provider',
+  } satisfies Services;
+}

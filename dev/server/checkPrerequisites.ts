@@ -1,0 +1,31 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+const REQUIRED_PROGRAMS = [
+  { command: 'java', versionFlag: '-version', advice: 'Install a JDK, version 17 or later' },
+  {
+    command: 'firebase',
+    versionFlag: '--version',
+    advice: 'Run "npm install -g firebase-tools@14"',
+  },
+];
+
+export function assertProgramsInstalled(): void {
+  for (const { command, versionFlag, advice } of REQUIRED_PROGRAMS) {
+    // macOS ships a `java` stub that exits with an error when no JDK is installed.
+    if (spawnSync(command, [versionFlag], { stdio: 'ignore' }).status !== 0) {
+      throw new Error(`The Firebase emulators need "${command}" on PATH. ${advice}.`);
+    }
+  }
+}
+
+export async function assertPortsFree(host: string, ports: Record<string, number>): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) {
+    const server = createServer().listen(port, host);
+    await once(server, 'listening').catch(() => {
+      throw new Error(`Port ${port} (${name}) is in use. Stop the program that listens on it.`);
+    });
+    await once(server.close(), 'close');
+  }
+}

@@ -1,0 +1,3 @@
+export default async function stopPreviewServers() {
+  await globalThis.stopPreviewServers();
+}

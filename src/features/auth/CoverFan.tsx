@@ -1,0 +1,3 @@
+export function CoverFan() {
+  return null;
+}
