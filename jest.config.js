@@ -37,7 +37,7 @@ const common = {
     '^@contracts/(.*)$': '<rootDir>/contracts/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
   },
-  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/functions/lib/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|functions/lib|bench/node_modules)/'],
 };
 
 function createNodeProject(displayName, testMatch) {
@@ -63,13 +63,15 @@ function createScreenProject(displayName, { watchPlugins, ...preset }) {
     displayName,
     testMatch: ['**/*.test.tsx'],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/testing/emptyModule.js',
+      '\\.css$': '<rootDir>/src/testing/emptyModule.ts',
       ...common.moduleNameMapper,
       ...preset.moduleNameMapper,
     },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
-    setupFilesAfterEnv: ['<rootDir>/testing/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setUpScreenTests.ts'],
+    // `renderRouter` installs fake timers. Advancing them lets a test await code that yields.
+    fakeTimers: { advanceTimers: true },
   };
 }
 
