@@ -4,7 +4,8 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { TestLogin } from '../../dev/auth/testLogins';
 import type { BookStoreMode } from '../../dev/fakes/addFailureModes';
-import { getPreviewLlm } from './previewServers';
+import { createFakeLlmClient } from '../../dev/llm/fakeLlmClient';
+import { DEV_PORTS, LOOPBACK_HOST } from '../../dev/server/ports';
 import { createScreenSizeSetter, SCREEN_SIZES } from './screenSizes';
 
 const ACTION_TIMEOUT_MS = 45_000;
@@ -103,7 +104,9 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
     /** The page inside the Reader's WebView. */
     bookPage: page.frameLocator('iframe[title="Book page"]'),
     login,
-    llm: getPreviewLlm(),
+    llm: createFakeLlmClient(
+      `http://${LOOPBACK_HOST}:${process.env.PREVIEW_LLM_PORT ?? DEV_PORTS.llm}`,
+    ),
     uncaughtErrors,
     setScreenSize,
     close: () => context.close(),

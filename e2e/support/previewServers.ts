@@ -3,14 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { findFreePorts } from '../../dev/emulators/findFreePorts';
-import { createFakeLlmClient } from '../../dev/llm/fakeLlmClient';
 import { DEV_PORTS, LOOPBACK_HOST } from '../../dev/server/ports';
 import { startDevServers } from '../../dev/server/startDevServers';
-
-export function getPreviewLlm() {
-  const port = process.env.PREVIEW_LLM_PORT ?? DEV_PORTS.llm;
-  return createFakeLlmClient(`http://${LOOPBACK_HOST}:${port}`);
-}
 
 /** Waits for Metro's first build, so that it counts against no test's timeout. */
 async function buildBundle(previewUrl: string): Promise<void> {

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useServices } from '@/services/ServicesContext';
 
-import { CoverFan } from './CoverFan';
+import { CoverFan } from './covers/CoverFan';
 
 export function SignInScreen() {
   const { auth } = useServices();
@@ -24,12 +24,12 @@ export function SignInScreen() {
         alwaysBounceVertical={false}
         contentContainerClassName="w-full max-w-lg grow self-center px-6"
       >
-        <View className="grow items-center justify-center py-4">
+        <View className="grow items-center justify-center pb-6 pt-2">
           <CoverFan />
           <Text variant="title" role="heading" className="text-5xl">
             Hitherto
           </Text>
-          <Text className="mt-2 max-w-sm text-center text-lg text-page-text">
+          <Text className="mt-2 max-w-[340px] text-center text-page-text min-[360px]:text-lg">
             Pick up any book where you left off, with a recap of the story so far.
           </Text>
         </View>
