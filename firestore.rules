@@ -9,7 +9,7 @@ service cloud.firestore {
         // An ID token outlives its deleted account by up to an hour.
         return request.auth != null
           && request.auth.uid == userId
-          && !exists(/databases/$(database)/documents/deletedUsers/$(userId));
+          && !exists(/databases/$(database)/documents/deletedUsers/$(hashing.sha256(userId).toHexString().lower()));
       }
 
       function isValidProfileUpdate(profile) {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   insightsRequestSchema,
@@ -9,6 +9,7 @@ import {
   summariseChapterResponseSchema,
 } from './aiRequests';
 import { personalityRequestSchema, personalitySchema } from './personality';
+import { syncRequestSchema, syncResponseSchema } from './sync';
 
 /** Every Cloud Function, by its deployed name. */
 export const endpoints = {
@@ -19,6 +20,8 @@ export const endpoints = {
   storySoFar: { request: storySoFarRequestSchema, response: storySoFarResponseSchema },
   insights: { request: insightsRequestSchema, response: insightsResponseSchema },
   personality: { request: personalityRequestSchema, response: personalitySchema },
+  syncRecords: { request: syncRequestSchema, response: syncResponseSchema },
+  deleteMyData: { request: z.object({}), response: z.object({}) },
 };
 
 type Endpoints = typeof endpoints;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 export const errorCodeSchema = z.enum([
-  /** The ID token is missing, invalid or revoked, or its user is deleted. */
+  /** The ID token is missing, invalid or revoked. */
   'unauthenticated',
+  /** The ID token's user is deleted, or is being deleted. */
+  'accountDeleted',
   'invalidRequest',
   'requestTooLarge',
   /** The request holds a `chapterIndex` above its `uptoChapter`. */

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useAuthUser } from '@/features/auth/AuthUserProvider';
 import { STACK_OPTIONS } from '@/features/shell/stackOptions';
+import { SyncProvider } from '@/features/sync/SyncProvider';
 import { AccountProvider } from '@/storage/AccountProvider';
 
 // A screen opened by a link has the tabs beneath it, so that Back leads to the Library.
@@ -14,9 +15,11 @@ export default function SignedInLayout() {
   if (!user) return null;
   return (
     <AccountProvider user={user}>
-      <OverlayProvider>
-        <Stack screenOptions={STACK_OPTIONS} />
-      </OverlayProvider>
+      <SyncProvider>
+        <OverlayProvider>
+          <Stack screenOptions={STACK_OPTIONS} />
+        </OverlayProvider>
+      </SyncProvider>
     </AccountProvider>
   );
 }

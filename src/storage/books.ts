@@ -43,6 +43,8 @@ export async function addBook(
 
   const syncedBook = storage.books.get(id);
   const deletion = storage.bookDeletions.get(id);
+  // An interrupted removal can leave records behind.
+  if (storage.isBookDeleted(id)) discardBookRecords(account, id);
   const version = { updatedAt: services.clock.getTime(), deleted: false };
   const addedAt = Math.max(fields.addedAt, deletion ? getDeletionCutoff(deletion) + 1 : 0);
   const book = syncedBook ?? bookSchema.parse({ ...fields, ...version, addedAt });

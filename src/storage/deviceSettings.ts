@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { syncCursorSchema, type SyncCursor } from '@contracts/sync';
+
 import type { DeviceValue } from './deviceValues';
 
 const aiPermissionSchema = z.enum(['unasked', 'granted', 'declined']);
@@ -17,9 +19,9 @@ export const IS_SYNC_ENABLED: DeviceValue<boolean> = {
   defaultValue: true,
 };
 
-/** The server's position up to which this device holds every change; null before the first sync. */
-export const SYNC_CURSOR: DeviceValue<string | null> = {
+/** Empty before the first sync. */
+export const SYNC_CURSOR: DeviceValue<SyncCursor> = {
   name: 'syncCursor',
-  schema: z.string().nullable(),
-  defaultValue: null,
+  schema: syncCursorSchema,
+  defaultValue: {},
 };

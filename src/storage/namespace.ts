@@ -3,6 +3,11 @@ import type { KeyValueStore } from '@/services/services';
 import { getSegmentKey, isContinuationKey, splitIntoSegments } from './segmentedValues';
 
 const FORMAT_VERSION = 1;
+/**
+ * iOS AsyncStorage keeps every value of up to 1,024 characters in one manifest, which it rewrites
+ * whole. A longer value has its own file, so writing it costs the same at any library size.
+ */
+const MIN_VALUE_LENGTH = 1_025;
 
 /** One user's part of the key-value store. A key has the form `<directory>/<name>`. */
 export interface Namespace {
@@ -51,7 +56,10 @@ export async function openNamespace(store: KeyValueStore, userId: string): Promi
       const segments = new Map(await store.multiGet(storeKeyGroups.flat()));
       return keys.map((key, index) => [
         key,
-        (storeKeyGroups[index] ?? []).map((storeKey) => segments.get(storeKey)).join(''),
+        (storeKeyGroups[index] ?? [])
+          .map((storeKey) => segments.get(storeKey))
+          .join('')
+          .trimEnd(),
       ]);
     },
 
@@ -59,7 +67,7 @@ export async function openNamespace(store: KeyValueStore, userId: string): Promi
       const entries: [string, string][] = [];
       const obsoleteKeys: string[] = [];
       for (const [key, value] of values) {
-        const segments = value === null ? [] : splitIntoSegments(value);
+        const segments = value === null ? [] : splitIntoSegments(value.padEnd(MIN_VALUE_LENGTH));
         segments.forEach((segment, index) => entries.push([getSegmentKey(key, index), segment]));
         obsoleteKeys.push(...listSegmentKeys(key).slice(segments.length));
       }

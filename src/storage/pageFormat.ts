@@ -6,16 +6,10 @@ export interface StoredEntry {
   isUnsynced: boolean;
 }
 
-/**
- * iOS AsyncStorage keeps every value of up to 1,024 characters in one manifest, which it rewrites
- * whole. A longer value has its own file, so writing it costs the same at any library size.
- */
-const MIN_PAGE_LENGTH = 1_025;
-
 /** One JSON document per line, so that damage to one record leaves the others readable. */
 export function serializePage(entries: StoredEntry[]): string {
   const lines = entries.map(({ record, isUnsynced }) => JSON.stringify({ record, isUnsynced }));
-  return lines.join('\n').padEnd(MIN_PAGE_LENGTH);
+  return lines.join('\n');
 }
 
 export function parseJson(text: string): unknown {

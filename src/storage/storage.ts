@@ -39,6 +39,8 @@ type Collections = { [Name in CollectionName]: Collection<RecordOf<Name>> };
 export interface Storage extends Collections {
   deviceValues: DeviceValues;
   writeQueue: WriteQueue;
+  /** Whether the book was deleted and has not been imported again. */
+  isBookDeleted(bookId: string): boolean;
 }
 
 export async function openStorage(
@@ -72,5 +74,5 @@ export async function openStorage(
   for (const name of COLLECTION_NAMES) {
     if (!LAYOUTS[name].isLoadedPerBook) await collections[name].replica.load();
   }
-  return { ...collections, deviceValues, writeQueue };
+  return { ...collections, deviceValues, writeQueue, isBookDeleted: context.isBookDeleted };
 }

@@ -21,6 +21,7 @@ const FUNCTION_TIMEOUT_SECONDS = 60;
 
 const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
   unauthenticated: 401,
+  accountDeleted: 401,
   invalidRequest: 400,
   requestTooLarge: 413,
   beyondUptoChapter: 400,
@@ -39,7 +40,6 @@ const REJECTED_TOKEN_CODES: unknown[] = [
   'auth/id-token-expired',
   'auth/id-token-revoked',
   'auth/user-disabled',
-  'auth/user-not-found',
 ];
 
 function getErrorCode(error: unknown): unknown {
@@ -53,6 +53,9 @@ async function authenticateRequest(request: Request): Promise<string> {
     const shouldCheckRevocation = true;
     return (await getAuth(adminApp).verifyIdToken(idToken, shouldCheckRevocation)).uid;
   } catch (error) {
+    if (getErrorCode(error) === 'auth/user-not-found') {
+      throw new ApiError('accountDeleted', 'The user is deleted.');
+    }
     if (!REJECTED_TOKEN_CODES.includes(getErrorCode(error))) throw error;
     throw new ApiError('unauthenticated', `ID token rejected: ${getErrorCode(error)}.`);
   }

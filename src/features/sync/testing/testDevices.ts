@@ -1,0 +1,53 @@
+import { createFakeAuth, TEST_USER } from '@dev/fakes/createFakeAuth';
+import { createFakeClock } from '@dev/fakes/createFakeClock';
+
+import { openTestAccount } from '@/storage/testing/openTestAccount';
+
+import { createTestUser, functionsBaseUrl } from '../../../../functions/testing/emulators';
+import { synchronize } from '../synchronize';
+
+/** A clock that advances a second on every reading, so that no two edits tie. */
+function createTickingClock() {
+  const clock = createFakeClock();
+  return {
+    ...clock,
+    getTime() {
+      clock.advanceTime(1_000);
+      return clock.getTime();
+    },
+  };
+}
+
+/** A new user on the emulators, and a function that signs it in on a new device. */
+export async function createUserWithDevices() {
+  const serverUser = await createTestUser();
+  const user = { ...TEST_USER, id: serverUser.id };
+  const clock = createTickingClock();
+
+  function openDevice(overrides = {}) {
+    const auth = { ...createFakeAuth(user), getIdToken: async () => serverUser.idToken };
+    return openTestAccount({ user, auth, clock, functionsBaseUrl, ...overrides });
+  }
+
+  return { serverUser, openDevice, phone: await openDevice(), tablet: await openDevice() };
+}
+
+export async function synchronizeInOrder(...devices) {
+  for (const device of devices) await synchronize(device);
+}
+
+/** Runs `action` after the server has handled the next request, before the device sees the response. */
+export function runDuringNextRequest(device, action) {
+  const { callFunction } = device;
+  device.callFunction = async (...parameters) => {
+    device.callFunction = callFunction;
+    const response = await callFunction(...parameters);
+    await action();
+    return response;
+  };
+}
+
+export async function synchronizeWithLostResponse(device) {
+  runDuringNextRequest(device, () => Promise.reject(new Error('Response lost')));
+  await expect(synchronize(device)).rejects.toThrow('Response lost');
+}

@@ -1,0 +1,52 @@
+import { getOwningBookId, type AnyRecord, type CollectionName } from '@contracts/collections';
+import { MAX_SYNC_BATCH_LENGTH, MAX_SYNC_BATCH_RECORD_COUNT, type Upload } from '@contracts/sync';
+
+import type { Storage } from '@/storage/storage';
+
+export interface PendingUpload extends Upload {
+  record: AnyRecord;
+}
+
+export function isCurrentVersion(storage: Storage, { collection, record }: PendingUpload): boolean {
+  return storage[collection].replica.getEntry(record.id)?.record === record;
+}
+
+/** The next batch of unsynced records, in the order of `collections`. */
+export async function collectUploads(
+  storage: Storage,
+  collections: CollectionName[],
+  rejectedRecords: ReadonlySet<AnyRecord>,
+): Promise<PendingUpload[]> {
+  const uploads: PendingUpload[] = [];
+  let length = 0;
+
+  for (const collection of collections) {
+    const minCount = MAX_SYNC_BATCH_RECORD_COUNT - uploads.length + rejectedRecords.size;
+    for (const record of await storage[collection].replica.loadUnsyncedRecords(minCount)) {
+      if (rejectedRecords.has(record) || !isCurrentVersion(storage, { collection, record }))
+        continue;
+      const bookId = getOwningBookId(collection, record);
+      const bookAddedAt = bookId ? storage.books.get(bookId)?.addedAt : undefined;
+      uploads.push({ collection, record, bookAddedAt });
+      length += JSON.stringify(record).length;
+      if (uploads.length === MAX_SYNC_BATCH_RECORD_COUNT || length > MAX_SYNC_BATCH_LENGTH) {
+        return uploads;
+      }
+    }
+  }
+  return uploads;
+}
+
+/** No stored version exceeds `maxUpdatedAt`, so each edit stays above the one it was made on. */
+export function lowerTimestamps(
+  storage: Storage,
+  uploads: PendingUpload[],
+  maxUpdatedAt: number,
+): void {
+  for (const { collection, record: sentRecord } of uploads) {
+    const { replica } = storage[collection];
+    const record = replica.getEntry(sentRecord.id)?.record;
+    if (!record || record.updatedAt <= maxUpdatedAt) continue;
+    replica.setEntry({ record: { ...record, updatedAt: maxUpdatedAt }, isUnsynced: true });
+  }
+}
