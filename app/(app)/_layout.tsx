@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useAuthUser } from '@/features/auth/AuthUserProvider';
 import { STACK_OPTIONS } from '@/features/shell/stackOptions';
+import { SummaryRunnerProvider } from '@/features/summaries/jobs/SummaryRunnerProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
 import { AccountProvider } from '@/storage/AccountProvider';
 
@@ -16,9 +17,11 @@ export default function SignedInLayout() {
   return (
     <AccountProvider user={user}>
       <SyncProvider>
-        <OverlayProvider>
-          <Stack screenOptions={STACK_OPTIONS} />
-        </OverlayProvider>
+        <SummaryRunnerProvider>
+          <OverlayProvider>
+            <Stack screenOptions={STACK_OPTIONS} />
+          </OverlayProvider>
+        </SummaryRunnerProvider>
       </SyncProvider>
     </AccountProvider>
   );
