@@ -1,0 +1,76 @@
+import { formatReference } from '../archive/paths';
+import type { NavigationEntry } from '../publication/readNavigation';
+import type { BookText, LineRange } from './BookText';
+import { readHeading } from './findHeadings';
+import { classifyLabel, type LabelType } from './labels';
+
+/** The start of a section, from the table of contents, a heading or a spine item. */
+export interface SectionStart {
+  start: number;
+  depth: number;
+  label: string;
+  labelType: LabelType | null;
+}
+
+export interface TocSectionStart extends SectionStart {
+  href: string;
+}
+
+/** The range includes the children. */
+export interface Section extends LineRange {
+  label: string;
+  labelType: LabelType | null;
+  /** Whether the section stands in for an entry that the table of contents lacks. */
+  isFallback?: boolean;
+  children: Section[];
+}
+
+const MAX_LABEL_LENGTH = 200;
+
+/** Resolves table of contents entries to lines, in reading order. */
+export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): TocSectionStart[] {
+  const starts: TocSectionStart[] = [];
+  // An entry without a link starts where the next one does, so the list is read backwards.
+  for (const { label, depth, target } of [...entries].reverse()) {
+    const next = starts.at(-1);
+    const start = target ? book.findLineIndex(target) : next?.start;
+    if (start === null || start === undefined) continue;
+    const cleanLabel = removeCaption(book, start, label).slice(0, MAX_LABEL_LENGTH);
+    const href = target ? formatReference(target) : (next?.href ?? '');
+    starts.push({ start, depth, href, label: cleanLabel, labelType: classifyLabel(cleanLabel) });
+  }
+  return starts.reverse().sort((first, second) => first.start - second.start);
+}
+
+/** A generated table of contents copies a heading's text, with the caption of its illustration. */
+function removeCaption(book: BookText, start: number, label: string): string {
+  const hasImage = book.getLine(start).text === '';
+  const heading =
+    hasImage || book.getLine(start).hasCaption || label === '' ? readHeading(book, start) : null;
+  return heading?.label && (heading.hasCaption || label === '') ? heading.label : label;
+}
+
+/** Nests `starts` by depth. Each section ends where the next one that is not inside it starts. */
+export function nestSections(starts: SectionStart[], end: number): Section[] {
+  const topLevelSections: Section[] = [];
+  const openSections: { section: Section; depth: number }[] = [];
+  for (const { start, depth, label, labelType } of starts) {
+    for (let open = openSections.at(-1); open && open.depth >= depth; open = openSections.at(-1)) {
+      open.section.end = start;
+      openSections.pop();
+    }
+    const section: Section = { start, end, label, labelType, children: [] };
+    (openSections.at(-1)?.section.children ?? topLevelSections).push(section);
+    openSections.push({ section, depth });
+  }
+  return topLevelSections;
+}
+
+/** The range of `section` before its first child. */
+export function getOwnRange(section: Section): LineRange {
+  return { start: section.start, end: section.children[0]?.start ?? section.end };
+}
+
+export function listSections(sections: Section[]): Section[] {
+  return sections.flatMap((section) => [section, ...listSections(section.children)]);
+}

@@ -1,0 +1,252 @@
+import { escapeText } from 'entities/escape';
+
+import { formatReference, resolveReference } from '../archive/paths';
+import {
+  BLOCK_ELEMENTS,
+  NON_CONTENT_ELEMENTS,
+  RUBY_TEXT_ELEMENTS,
+  VOID_ELEMENTS,
+} from '../markup/elementNames';
+import {
+  findElements,
+  getChildElements,
+  getImageUrl,
+  getTextContent,
+  isElement,
+  type MarkupElement,
+  type MarkupNode,
+  type MarkupText,
+} from '../markup/nodes';
+import { isNote, isPageMarker, isPageNumber } from '../markup/semantics';
+import { DOCUMENT_ATTRIBUTE } from '../styles/namespace';
+import type { TimeSlicer } from '../TimeSlicer';
+import type { TextRange } from '../types';
+import { ALLOWED_ELEMENTS, type Namespace, TABLE_CHILDREN, TABLE_PARTS } from './allowlist';
+import type { Slice } from './loadSlices';
+import { isNoteReference } from './noteReferences';
+import { formatAttribute, renderAttributes } from './renderAttributes';
+import { hasContent } from './trimEdges';
+
+/** What a run is, apart from the book's running text. */
+export type RunRole = 'prose' | 'rubyText' | 'noteReference' | 'note';
+
+/** A range of the chapter's text that comes from one place in the source. */
+export interface Run extends TextRange {
+  slice: Slice;
+  /** An element for the space that stands for an image. */
+  node: MarkupNode;
+  role: RunRole;
+  /** Runs with the same value are on one line: no block boundary or line break is between them. */
+  lineIndex: number;
+}
+
+export interface RenderedChapter {
+  html: string;
+  text: string;
+  runs: Run[];
+  imagePaths: string[];
+  slices: Slice[];
+}
+
+interface Context {
+  slice: Slice;
+  namespace: Namespace;
+  /** The name of the enclosing element in the output. */
+  parentName: string;
+  role: RunRole;
+  isPageMarker: boolean;
+}
+
+/** Produces sanitised markup whose text the HTML parser neither drops nor reorders. */
+export async function renderChapter(slices: Slice[], slicer: TimeSlicer): Promise<RenderedChapter> {
+  const renderer = new ChapterRenderer();
+  for (const slice of slices) {
+    renderer.renderSlice(slice);
+    await slicer.yieldIfNeeded();
+  }
+  const { htmlParts, textParts, runs, imagePaths } = renderer;
+  return {
+    html: htmlParts.join(''),
+    text: textParts.join(''),
+    runs,
+    imagePaths: [...imagePaths],
+    slices,
+  };
+}
+
+/** The attributes of a spine item's `html` and `body`, which one element stands for. */
+export function getDocumentAttributes(root: MarkupElement): Record<string, string> {
+  const bodyAttributes = getChildElements(root, 'body')[0]?.attributes;
+  const className = `${root.attributes.class ?? ''} ${bodyAttributes?.class ?? ''}`;
+  return { ...root.attributes, ...bodyAttributes, class: className };
+}
+
+class ChapterRenderer {
+  readonly htmlParts: string[] = [];
+  readonly textParts: string[] = [];
+  readonly runs: Run[] = [];
+  readonly imagePaths = new Set<string>();
+  private textLength = 0;
+  private lineIndex = 0;
+
+  renderSlice(slice: Slice): void {
+    const { hidden, ...attributes } = getDocumentAttributes(slice.root);
+    this.htmlParts.push(`<div ${DOCUMENT_ATTRIBUTE}${renderAttributes({ attributes }, 'html')}>`);
+    this.renderChildren(slice.root, {
+      slice,
+      namespace: 'html',
+      parentName: 'div',
+      role: 'prose',
+      isPageMarker: false,
+    });
+    this.htmlParts.push('</div>');
+    this.lineIndex++;
+  }
+
+  private renderChildren(element: MarkupElement, context: Context): void {
+    const tableChildren = TABLE_CHILDREN.get(context.parentName);
+    element.children.forEach((child) => {
+      if (tableChildren && !(isElement(child) && tableChildren.has(child.name)))
+        this.renderInOwnCell(child, context);
+      else this.renderNode(child, context);
+    });
+  }
+
+  private renderNode(node: MarkupNode, context: Context): void {
+    if (!isElement(node)) this.renderText(node, context);
+    else if (!NON_CONTENT_ELEMENTS.has(node.name)) this.renderElement(node, context);
+  }
+
+  private renderInOwnCell(node: MarkupNode, context: Context): void {
+    if (!hasContent(node)) return;
+    const isInRow = context.parentName === 'tr';
+    this.htmlParts.push(isInRow ? '<td>' : '<tr><td>');
+    this.lineIndex++;
+    this.renderNode(node, { ...context, parentName: 'td' });
+    this.htmlParts.push(isInRow ? '</td>' : '</td></tr>');
+  }
+
+  private renderText(node: MarkupText, context: Context): void {
+    if (context.isPageMarker && isPageNumber(node.text)) return;
+    // The HTML parser drops NUL. A space keeps the offsets equal to those of the source.
+    this.addRun(
+      node,
+      node.text.includes('\0') ? node.text.replaceAll('\0', ' ') : node.text,
+      context,
+    );
+  }
+
+  private addRun(node: MarkupNode, text: string, { slice, role }: Context): void {
+    if (text === '') return;
+    const start = this.textLength;
+    this.textLength += text.length;
+    this.runs.push({ start, end: this.textLength, slice, node, role, lineIndex: this.lineIndex });
+    this.textParts.push(text);
+    this.htmlParts.push(escapeText(text));
+  }
+
+  private renderElement(element: MarkupElement, outerContext: Context): void {
+    if (outerContext.namespace === 'html' && !this.renderImages(element, outerContext)) return;
+
+    const namespace = getNamespace(element, outerContext.namespace);
+    const name = getOutputName(element, namespace, outerContext.parentName);
+    const href = name === 'a' ? element.attributes.href : undefined;
+    const isReference = href !== undefined && isNoteReference(element);
+    const context: Context = {
+      slice: outerContext.slice,
+      namespace,
+      parentName: name ?? outerContext.parentName,
+      role: isReference ? 'noteReference' : getRole(element, outerContext.role),
+      isPageMarker: outerContext.isPageMarker || isPageMarker(element),
+    };
+
+    const isBlock = BLOCK_ELEMENTS.has(element.name);
+    if (isBlock) this.lineIndex++;
+    if (name) {
+      let attributes = renderAttributes(element, namespace);
+      if (href !== undefined) attributes += renderLink(href, isReference, context.slice);
+      if (name === 'ol') attributes = renderListStart(element) + attributes;
+      // The HTML parser drops the first line feed in a pre.
+      this.htmlParts.push(`<${name}${attributes}>${name === 'pre' ? '\n' : ''}`);
+    }
+    this.renderChildren(element, context);
+    if (name && !VOID_ELEMENTS.has(name)) this.htmlParts.push(`</${name}>`);
+    if (isBlock) this.lineIndex++;
+  }
+
+  /** Renders the bitmaps that `element` is or wraps. Returns whether more of it needs rendering. */
+  private renderImages(element: MarkupElement, context: Context): boolean {
+    const isSvg = element.name === 'svg';
+    const images = isSvg ? findElements(element, (child) => child.name === 'image') : [element];
+    let hasImage = false;
+    for (const image of images) {
+      const url = getImageUrl(image);
+      if (url === undefined) continue;
+      hasImage = true;
+      const imagePath = url.startsWith('data:')
+        ? url
+        : resolveReference(url, context.slice.document.path)?.path;
+      if (!imagePath) continue;
+      this.imagePaths.add(imagePath);
+      this.htmlParts.push(
+        `<img${formatAttribute('data-image', imagePath)}${renderAttributes(image, 'html')}>`,
+      );
+      // A text offset identifies each image page only if a character separates two images.
+      const previousRun = this.runs.at(-1);
+      const isInText =
+        previousRun?.lineIndex === this.lineIndex &&
+        !isElement(previousRun.node) &&
+        hasContent(previousRun.node);
+      if (!isInText && !hasFollowingText(element)) this.addRun(image, ' ', context);
+    }
+    if (!hasImage) return true;
+    return (
+      isSvg &&
+      findElements(element, (child) => child.name === 'text').some(
+        (text) => getTextContent(text).trim() !== '',
+      )
+    );
+  }
+}
+
+function hasFollowingText(element: MarkupElement): boolean {
+  const siblings = element.parent?.children ?? [];
+  const next = siblings[siblings.indexOf(element) + 1];
+  return next !== undefined && !isElement(next);
+}
+
+function getNamespace({ name }: MarkupElement, outerNamespace: Namespace): Namespace {
+  return outerNamespace === 'html' && (name === 'svg' || name === 'math') ? name : outerNamespace;
+}
+
+/** Returns null for an element that is replaced by its content. */
+function getOutputName(
+  { name }: MarkupElement,
+  namespace: Namespace,
+  parentName: string,
+): string | null {
+  if (namespace === 'math' && !ALLOWED_ELEMENTS.math.has(name))
+    return name === 'mfenced' ? 'mrow' : null;
+  if (namespace === 'svg') return ALLOWED_ELEMENTS.svg.has(name) ? name : null;
+  if (TABLE_PARTS.has(name) && !TABLE_CHILDREN.get(parentName)?.has(name)) return 'div';
+  if (ALLOWED_ELEMENTS[namespace].has(name)) return name;
+  return BLOCK_ELEMENTS.has(name) && name !== 'body' ? 'div' : null;
+}
+
+function getRole(element: MarkupElement, outerRole: RunRole): RunRole {
+  if (RUBY_TEXT_ELEMENTS.has(element.name)) return 'rubyText';
+  return outerRole === 'prose' && isNote(element) ? 'note' : outerRole;
+}
+
+function renderLink(href: string, isReference: boolean, { document }: Slice): string {
+  const reference = resolveReference(href, document.path);
+  const target = reference ? formatReference(reference) : href.trim();
+  return formatAttribute('data-href', target) + (isReference ? ' data-noteref' : '');
+}
+
+/** Continues the numbering of a list that starts in an earlier chapter. */
+function renderListStart(list: MarkupElement): string {
+  const skippedCount = (list.children.find(isElement)?.step ?? 2) / 2 - 1;
+  const start = (Number(list.attributes.start) || 1) + skippedCount;
+  return skippedCount > 0 ? formatAttribute('start', String(start)) : '';
+}

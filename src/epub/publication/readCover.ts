@@ -1,0 +1,55 @@
+import { decodeText } from '../archive/decodeText';
+import { decodeDataUri, detectImageFormat, SVG_MEDIA_TYPE } from '../archive/images';
+import type { Archive } from '../archive/openArchive';
+import { resolveReference } from '../archive/paths';
+import { findElements, getImageUrl } from '../markup/nodes';
+import { parseTree } from '../markup/parseTree';
+import type { TimeSlicer } from '../TimeSlicer';
+import type { BookFile } from '../types';
+import type { Landmark, PackageDocument } from './readPackage';
+
+/** A cover page can wrap an SVG file that wraps the bitmap. */
+const MAX_WRAPPER_COUNT = 2;
+
+export async function readCover(
+  archive: Archive,
+  { manifest, coverId }: PackageDocument,
+  landmarks: Landmark[],
+  slicer: TimeSlicer,
+): Promise<BookFile | null> {
+  const images = manifest.filter((item) => item.mediaType.startsWith('image/'));
+  const candidatePaths = [
+    manifest.find((item) => item.properties.includes('cover-image'))?.path,
+    manifest.find((item) => coverId && (item.id === coverId || item.path.endsWith(coverId)))?.path,
+    landmarks.find((landmark) => landmark.types.includes('cover'))?.target.path,
+    images.find((item) => /(?:^|\/)cover\.\w+$/i.test(item.path))?.path,
+  ];
+
+  /**
+   * The SVG decoders on phones differ in their support for embedded bitmaps and load no linked
+   * file, so the bitmap inside an SVG or a cover page becomes the cover.
+   */
+  async function readImage(url: string, basePath: string, depth: number): Promise<BookFile | null> {
+    const path = resolveReference(url, basePath)?.path ?? '';
+    const bytes = url.startsWith('data:')
+      ? await decodeDataUri(url, slicer)
+      : await archive.readEntry(path, slicer);
+    if (!bytes) return null;
+
+    const format = detectImageFormat(bytes);
+    const file = format && { name: `cover.${format.extension}`, bytes };
+    if ((format && format.mediaType !== SVG_MEDIA_TYPE) || depth === MAX_WRAPPER_COUNT) return file;
+
+    const wrapper = await parseTree(await decodeText(bytes, slicer), slicer);
+    const imageUrl = findElements(wrapper, () => true)
+      .map(getImageUrl)
+      .find(Boolean);
+    return imageUrl ? readImage(imageUrl, path, depth + 1) : file;
+  }
+
+  for (const path of new Set(candidatePaths)) {
+    const cover = path && (await readImage('', path, 0));
+    if (cover) return cover;
+  }
+  return null;
+}
