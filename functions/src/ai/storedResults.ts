@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+
+import type { SyncedRecord } from '@contracts/syncedRecord';
+
+import { getRecordReference, setSyncedRecord } from '../firestore/syncedRecords';
+import { runBookTransaction, type BookContext } from './bookTransaction';
+
+type ResultCollection = 'summaries' | 'insights';
+
+export async function loadResult<Result extends SyncedRecord>(
+  {
+    collection,
+    id,
+    schema,
+  }: { collection: ResultCollection; id: string; schema: z.ZodType<Result> },
+  { userId }: BookContext,
+): Promise<Result | undefined> {
+  const snapshot = await getRecordReference(userId, collection, id).get();
+  return snapshot.exists ? schema.parse(snapshot.data()) : undefined;
+}
+
+export async function storeResult(
+  collection: ResultCollection,
+  result: SyncedRecord,
+  context: BookContext,
+): Promise<void> {
+  const reference = getRecordReference(context.userId, collection, result.id);
+  await runBookTransaction(context, (transaction) =>
+    setSyncedRecord(transaction, reference, result),
+  );
+}
+
+/** A time later than `stored`'s, even if another instance's clock is ahead. */
+export function getNextTimestamp(stored: SyncedRecord | undefined): number {
+  return Math.max(Date.now(), (stored?.updatedAt ?? 0) + 1);
+}

@@ -1,0 +1,53 @@
+import type { Dictionary } from './dictionary';
+import type { Phrase } from './findCapitalisedPhrases';
+
+/** Words that English capitalises although they name nothing in a book. */
+const ENGLISH_CAPITALISED_WORDS = new Set(
+  `January February March April May June July August September October November December
+  Monday Tuesday Wednesday Thursday Friday Saturday Sunday Christmas Easter
+  African American Arab Catholic Dutch European French German Greek Latin Muslim Protestant Roman
+  Stoic Swiss Welsh Eastern Western Bible God Heaven
+  Author Book Chapter Epilogue Letter Narrator Part Prologue`.split(/\s+/),
+);
+const ENGLISH_PROPER_ADJECTIVE = /(?:ish|ese|is[mt]|onic)s?$/;
+const ROMAN_NUMERAL = /^[IVXLC]+$/;
+/** What follows the subject of a sentence: "Victor will", "Victor's", "Victor returns". */
+const ENGLISH_PREDICATE = /^(?:['’]s\b| (?:will|would|later|soon|eventually|\p{Ll}+s)\b)/u;
+
+export function isNumeralOrInitial(word: string): boolean {
+  return word.length === 1 || ROMAN_NUMERAL.test(word);
+}
+
+/** Dates, nationalities and creeds. "Italian" differs from "Julian" in having a plural. */
+export function isCapitalisedVocabulary(word: string, dictionary: Dictionary | null): boolean {
+  const singular = word.replace(/s$/, '');
+  if (ENGLISH_CAPITALISED_WORDS.has(word) || ENGLISH_CAPITALISED_WORDS.has(singular)) return true;
+  if (!dictionary) return false;
+  if (singular.endsWith('ian')) return dictionary.isProperWord(`${singular}s`);
+  return ENGLISH_PROPER_ADJECTIVE.test(word) && dictionary.isProperWord(word);
+}
+
+/** Without a dictionary, the first word of a sentence cannot be told from a name, and passes. */
+export function startsWithOrdinaryWord(phrase: Phrase, dictionary: Dictionary | null): boolean {
+  const [firstWord, secondWord] = phrase.words;
+  if (!firstWord || !phrase.startsSentence) return false;
+  if (!dictionary) return true;
+
+  const isNameAsSubject =
+    !secondWord &&
+    dictionary.isProperWord(firstWord) &&
+    ENGLISH_PREDICATE.test(phrase.followingText);
+  return dictionary.isCommonWord(firstWord) && !isNameAsSubject;
+}
+
+const GENERIC_PLACE_WORDS = new Set(
+  'Abbey Bay Castle Hall Hill House Island Lake Lane Lodge Mount Park River Road Square Street'.split(
+    ' ',
+  ),
+);
+
+/** A word such as "Fortress" or "Hall", which only describes the name beside it. */
+export function isDescriptiveWord(word: string, dictionary: Dictionary | null): boolean {
+  if (GENERIC_PLACE_WORDS.has(word)) return true;
+  return dictionary !== null && dictionary.isCommonWord(word) && !dictionary.isProperWord(word);
+}
