@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/Screen';
+export { LibraryScreen as default } from '@/features/library/LibraryScreen';

@@ -7,8 +7,10 @@ import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { TabBar, type TabBarItem } from '@/components/TabBar';
+import { useResumeReading } from '@/features/library/useResumeReading';
 
 export function AppTabBar({ state, navigation }: BottomTabBarProps) {
+  const resumeReading = useResumeReading();
   const createTab = (routeName: string, label: string, icon: LucideIcon): TabBarItem => ({
     label,
     icon,
@@ -21,7 +23,7 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps) {
       items={[
         createTab('index', 'Library', Library),
         createTab('notes', 'Notes', Highlighter),
-        { label: 'Read', icon: BookOpen, isRaised: true, onPress: () => {} },
+        { label: 'Read', icon: BookOpen, isRaised: true, onPress: resumeReading },
         createTab('dashboard', 'Dashboard', ChartNoAxesColumn),
         createTab('settings', 'Settings', Settings),
       ]}

@@ -1,0 +1,71 @@
+import { create } from 'zustand';
+
+import type { ImportOptions } from './importBook';
+import { describeImportError } from './ImportError';
+
+export type TransferPhase = 'downloading' | 'importing';
+
+export interface ActiveTransfer {
+  status: TransferPhase;
+  /** Progress of the current phase, from 0 to 100. */
+  percent: number;
+  cancel(): void;
+}
+
+export type Transfer = ActiveTransfer | { status: 'failed'; message: string };
+
+export interface TransferContext {
+  signal: AbortSignal;
+  reportProgress(phase: TransferPhase, fraction: number): void;
+}
+
+/** Outside React, so that a download continues, and shows again, after its screen was closed. */
+const useTransferStore = create<Record<string, Transfer | undefined>>(() => ({}));
+
+/** Undefined when no transfer has `key`, or the last one succeeded or was cancelled. */
+export function useTransfer(key: string): Transfer | undefined {
+  return useTransferStore((transfers) => transfers[key]);
+}
+
+export function isTransferActive(transfer: Transfer | undefined): transfer is ActiveTransfer {
+  return transfer !== undefined && transfer.status !== 'failed';
+}
+
+/** Publishes the progress or failure of `task` under `key`. Ignores a second start. Never rejects. */
+export async function runTransfer(
+  key: string,
+  firstPhase: TransferPhase,
+  task: (context: TransferContext) => Promise<unknown>,
+): Promise<void> {
+  if (isTransferActive(useTransferStore.getState()[key])) return;
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  function publish(transfer: Transfer | undefined): void {
+    // After a cancellation, `key` may belong to a new transfer.
+    if (!signal.aborted) useTransferStore.setState({ [key]: transfer });
+  }
+
+  function cancel(): void {
+    publish(undefined);
+    controller.abort();
+  }
+
+  function reportProgress(status: TransferPhase, fraction: number): void {
+    publish({ status, percent: fraction * 100, cancel });
+  }
+
+  try {
+    reportProgress(firstPhase, 0);
+    await task({ signal, reportProgress });
+    publish(undefined);
+  } catch (error) {
+    publish({ status: 'failed', message: describeImportError(error) });
+  }
+}
+
+/** Starts the `importing` phase and returns the options that report its progress. */
+export function startImportPhase({ signal, reportProgress }: TransferContext): ImportOptions {
+  reportProgress('importing', 0);
+  return { signal, onProgress: (fraction) => reportProgress('importing', fraction) };
+}

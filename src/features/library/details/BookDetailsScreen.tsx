@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import type { Book } from '@contracts/book';
+
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { useChapters } from '@/storage/hooks';
+
+import { CoverBackdrop } from '../CoverBackdrop';
+import { BookDetailsHeader } from './BookDetailsHeader';
+import { BookOverview } from './BookOverview';
+import { ChapterList } from './ChapterList';
+import { DeleteBookButton } from './DeleteBookButton';
+
+export function BookDetailsScreen({ book }: { book: Book }) {
+  const chapters = useChapters(book.id);
+  const backdrop = (
+    <View className="absolute inset-x-0 top-0 h-96">
+      <CoverBackdrop book={book} isFaded />
+    </View>
+  );
+  return (
+    <Screen tint="none" backdrop={backdrop}>
+      <StackHeader action={<DeleteBookButton book={book} />} />
+      {chapters ? (
+        <ChapterList
+          book={book}
+          chapters={chapters}
+          header={<BookDetailsHeader book={book} chapters={chapters} />}
+        />
+      ) : (
+        <View className="gap-4 px-5">
+          <BookOverview book={book} />
+          <Skeleton className="h-[52px] rounded-button" />
+          <Skeleton className="h-[84px] rounded-card" />
+        </View>
+      )}
+    </Screen>
+  );
+}

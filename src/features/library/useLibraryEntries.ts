@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { useAccount } from '@/storage/AccountContext';
+import { useRecords } from '@/storage/hooks';
+
+import { sortBooksByTitle, type LibraryEntry } from './libraryEntries';
+
+/** Every book with its position, in title order. */
+export function useLibraryEntries(): LibraryEntry[] {
+  const { storage } = useAccount();
+  const books = useRecords(storage.books);
+  const positions = useRecords(storage.positions);
+  // Collation is slow and every page turn changes `positions`, so it has its own memo.
+  const booksByTitle = useMemo(() => sortBooksByTitle(books), [books]);
+  return useMemo(() => {
+    const positionByBookId = new Map(positions.map((position) => [position.bookId, position]));
+    return booksByTitle.map((book) => ({ book, position: positionByBookId.get(book.id) }));
+  }, [booksByTitle, positions]);
+}
