@@ -1,1 +1,6 @@
-export { Screen as default } from '@/components/Screen';
+import { AnnotationsScreen } from '@/features/annotations/AnnotationsScreen';
+import { ResurfacedCard } from '@/features/reflection/ResurfacedCard';
+
+export default function NotesRoute() {
+  return <AnnotationsScreen featured={<ResurfacedCard />} />;
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { usePalette } from '@/components/theme/ThemeScope';
+import { useServices } from '@/services/ServicesContext';
+import { usePreferences } from '@/storage/hooks';
+import { buildReaderHtml } from '@/webview/buildReaderHtml';
+import { pageMessageSchema, type PageMessage } from '@/webview/messages';
+
+import { createAppearanceMessage } from './createAppearanceMessage';
+import type { ReaderController } from './navigation/readerController';
+
+interface PageViewProps {
+  controller: ReaderController;
+  onMessage(message: PageMessage): void;
+}
+
+/** The WebView, kept in the reader's appearance and restarted when the system ends its process. */
+export function PageView({
+  controller: { attachWebView, postMessage, handleMessage },
+  onMessage,
+}: PageViewProps) {
+  const { ReaderWebView } = useServices();
+  const { theme, font, fontSize, lineHeight } = usePreferences();
+  const [restartCount, setRestartCount] = useState(0);
+
+  useEffect(() => {
+    postMessage(createAppearanceMessage({ theme, font, fontSize, lineHeight }));
+  }, [postMessage, theme, font, fontSize, lineHeight]);
+
+  function receiveMessage(json: string) {
+    const message = pageMessageSchema.parse(JSON.parse(json));
+    if (message.type === 'ready')
+      postMessage(createAppearanceMessage({ theme, font, fontSize, lineHeight }));
+    handleMessage(message);
+    onMessage(message);
+  }
+
+  return (
+    <ReaderWebView
+      key={restartCount}
+      ref={attachWebView}
+      html={buildReaderHtml()}
+      backgroundColor={usePalette().background}
+      onMessage={receiveMessage}
+      onProcessTerminated={() => setRestartCount((count) => count + 1)}
+    />
+  );
+}
