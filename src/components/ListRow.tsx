@@ -7,7 +7,10 @@ import { Text } from './Text';
 import type { ColorName } from './theme/palettes';
 import { usePalette } from './theme/ThemeScope';
 
-export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'disabled'
+> {
   title: string;
   description?: string;
   icon?: LucideIcon;
