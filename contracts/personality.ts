@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { timezoneSchema } from './dailyWindow';
 import { toneSchema } from './summary';
 import { percentSchema, syncedRecordSchema, timestampSchema } from './syncedRecord';
 
@@ -54,6 +53,7 @@ export const personalityTypeSchema = z.enum([
   'islandHopper',
   'comet',
   'lighthouseKeeper',
+  'seedling',
 ]);
 export type PersonalityType = z.infer<typeof personalityTypeSchema>;
 
@@ -99,8 +99,6 @@ export const personalityRequestSchema = z.object({
     .min(1)
     .max(MAX_PERSONALITY_TITLE_COUNT),
   habits: readingHabitsSchema,
-  /** Decides when the daily usage cap resets. */
-  timezone: timezoneSchema.default('UTC'),
 });
 export type PersonalityRequest = z.infer<typeof personalityRequestSchema>;
 
