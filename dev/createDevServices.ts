@@ -4,6 +4,7 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { AuthService, Services } from '@/services/services';
 import { systemClock } from '@/services/systemClock';
 
+import { addSampleLibrary } from './auth/addSampleLibrary';
 import { createEmulatorAuth } from './auth/createEmulatorAuth';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { addFailureModes } from './fakes/addFailureModes';
@@ -17,7 +18,7 @@ function createPhoneServices(auth: AuthService) {
 
 export async function createDevServices() {
   const auth = createEmulatorAuth();
-  return {
+  const services = {
     ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices(auth)),
     auth,
     clock: systemClock,
@@ -25,4 +26,5 @@ export async function createDevServices() {
     catalogueBaseUrl: SERVER_ADDRESSES.catalogueBaseUrl,
     aiProviderName: process.env.EXPO_PUBLIC_AI_PROVIDER_NAME ?? 'the AI provider',
   } satisfies Services;
+  return { ...services, auth: { ...auth, subscribe: addSampleLibrary(services) } };
 }

@@ -1,3 +1,4 @@
+import { startCatalogueServer } from '../catalogue/startCatalogueServer';
 import type { LlmSettings } from '../emulators/prepareProject';
 import { startEmulators } from '../emulators/startEmulators';
 import { startFakeLlmServer } from '../llm/fakeLlmServer';
@@ -20,7 +21,7 @@ export interface DevServerOptions {
 
 /** Starts every server that the dev entry needs. After a failure, none is left running. */
 export async function startDevServers(options: DevServerOptions) {
-  const { host, ports, llm } = options;
+  const { host, ports, llm, extraBooksDirectory } = options;
   assertProgramsInstalled();
   await assertPortsFree(host, ports);
 
@@ -32,6 +33,13 @@ export async function startDevServers(options: DevServerOptions) {
   try {
     const fakeLlm = await startFakeLlmServer({ port: ports.llm });
     stopFunctions.push(fakeLlm.close);
+
+    const catalogue = await startCatalogueServer({
+      host,
+      port: ports.catalogue,
+      extraBooksDirectory,
+    });
+    stopFunctions.push(catalogue.close);
 
     const emulators = await startEmulators({
       host,

@@ -24,3 +24,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   };
 });
+
+// A phone has no `Buffer`. Seeing Node's, this library would take Expo's UTF-8-only `TextDecoder`
+// for Node's complete one, so it is loaded while the global is hidden.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
