@@ -1,1 +1,6 @@
-export { Screen as default } from '@/components/Screen';
+import { PersonalityLink } from '@/features/personality/PersonalityLink';
+import { DashboardScreen } from '@/features/stats/dashboard/DashboardScreen';
+
+export default function DashboardRoute() {
+  return <DashboardScreen personalityLink={<PersonalityLink />} />;
+}

@@ -1,7 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+import { getLocalDayNumber } from '@contracts/localTime';
 
 import type { Clock } from '@/services/services';
 
@@ -9,9 +10,7 @@ import type { Clock } from '@/services/services';
 // differ by exactly 1 across a daylight-saving change.
 
 export function getToday(clock: Clock): number {
-  const now = clock.getTime();
-  const offsetMs = tzOffset(clock.getTimezone(), new Date(now)) * millisecondsInMinute;
-  return Math.floor((now + offsetMs) / millisecondsInDay);
+  return getLocalDayNumber(clock.getTime(), clock.getTimezone());
 }
 
 export function convertToDayNumber(localDate: string): number {

@@ -3,7 +3,7 @@ import type { Session } from '@contracts/session';
 import { sortSessions } from './readingDays';
 
 export const DEFAULT_WORDS_PER_MINUTE = 240;
-export const WORDS_PER_PAGE = 250;
+const WORDS_PER_PAGE = 250;
 /** Above this pace, pages are being skipped. */
 const MAX_WORDS_PER_MINUTE = 900;
 /** Below this pace, the book was open but mostly unread. */

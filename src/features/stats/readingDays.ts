@@ -38,3 +38,13 @@ export function computeReadingDays(sessions: readonly Session[]): ReadingDays {
 export function countWholeMinutes(seconds: number): number {
   return Math.floor(seconds / 60);
 }
+
+/** `dayCount` consecutive days from the day number `firstDay`, including those without reading. */
+export function listReadingDays(days: ReadingDays, firstDay: number, dayCount: number) {
+  return Array.from({ length: dayCount }, (_, index) => ({
+    dayNumber: firstDay + index,
+    ...(days.get(firstDay + index) ?? EMPTY_READING_DAY),
+  }));
+}
+
+export type DatedReadingDay = ReturnType<typeof listReadingDays>[number];

@@ -1,10 +1,11 @@
-import { TZDate } from '@date-fns/tz';
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { createDailyWindow } from '@contracts/dailyWindow';
+import { findNextMidnight, getLocalDayNumber, getLocalHour } from '@contracts/localTime';
 import type { Session } from '@contracts/session';
 
-export const MIN_SESSION_MS = 10_000;
+import { convertToLocalDate } from '../dayNumber';
+
+const MIN_SESSION_MS = 10_000;
 
 export interface PageChange {
   /** The words on the page that was left; 0 unless the change was a forward turn. */
@@ -36,7 +37,8 @@ export function createSessionRecords(session: OpenSession, endedAt: number): Ses
   const records: Session[] = [];
   let { startedAt, percentBook } = session;
   while (startedAt < endedAt) {
-    const { localDate, endsAt: midnight } = createDailyWindow(startedAt, session.timezone);
+    const localDate = convertToLocalDate(getLocalDayNumber(startedAt, session.timezone));
+    const midnight = findNextMidnight(startedAt, session.timezone);
     const recordEndedAt = Math.min(endedAt, midnight);
     const pageChanges = session.pageChanges.filter(
       ({ time }) => time >= startedAt && time < midnight,
@@ -49,7 +51,7 @@ export function createSessionRecords(session: OpenSession, endedAt: number): Ses
       endedAt: recordEndedAt,
       seconds: Math.round((recordEndedAt - startedAt) / 1000),
       localDate,
-      localHour: new TZDate(startedAt, session.timezone).getHours(),
+      localHour: getLocalHour(startedAt, session.timezone),
       wordCount: pageChanges.reduce((sum, { wordCount }) => sum + wordCount, 0),
       percentBook,
       dailyGoalMin: session.dailyGoalMin,

@@ -11,9 +11,9 @@ import {
   type SessionSettings,
 } from './sessionRecords';
 
-export const IDLE_TIMEOUT_MS = 2 * 60_000;
+const IDLE_TIMEOUT_MS = 2 * 60_000;
 /** The most reading time that is lost if the app is killed. */
-export const CHECKPOINT_INTERVAL_MS = 10_000;
+const CHECKPOINT_INTERVAL_MS = 10_000;
 
 interface SessionTrackerOptions {
   clock: Clock;

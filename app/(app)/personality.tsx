@@ -1,0 +1,1 @@
+export { PersonalityScreen as default } from '@/features/personality/PersonalityScreen';
