@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { createContext, use, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
+import { KeepAwake } from '@/components/KeepAwake';
 import { useAccount } from '@/storage/AccountContext';
 
 import type { BookRunner } from './createBookRunner';
@@ -15,12 +15,6 @@ export function useBookRunner(bookId: string): BookRunner {
   return runner.getBookRunner(bookId);
 }
 
-/** A locked phone suspends the app, and with it the job. */
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
-
 /** Runs the account's summary jobs until the user signs out. */
 export function SummaryRunnerProvider({ children }: PropsWithChildren) {
   const account = useAccount();
@@ -30,6 +24,7 @@ export function SummaryRunnerProvider({ children }: PropsWithChildren) {
 
   return (
     <SummaryRunnerContext value={runner}>
+      {/* A locked phone suspends the app, and with it the job. */}
       {hasRunningJob && <KeepAwake />}
       {children}
     </SummaryRunnerContext>

@@ -323,9 +323,9 @@ describe('a failure during a job', () => {
     expect(getJob().failure).toEqual({ errorCode: 'fileUnavailable', chapterIndexes: [1] });
   });
 
-  it('reports a BookStore that refuses to read', async () => {
+  it('reports an unreachable BookStore', async () => {
     const { account, runner, getJob } = await setUpRunner({});
-    account.services.bookStore.setMode('refusing');
+    account.services.bookStore.setMode('unreachable');
 
     await runner.startJob('story');
 

@@ -48,7 +48,7 @@ function OfferCard({ book, absence, onOpen, onClose }: OfferCardProps) {
 
   if (!hasReadChapter) return null;
   return (
-    <View className="flex-row items-center rounded-card border border-ai/30 bg-ai-surface pr-1 shadow-lg shadow-black/20">
+    <View className="w-full max-w-md flex-row items-center rounded-card border border-ai/30 bg-ai-surface pr-1 shadow-lg shadow-black/20">
       <Pressable
         role="button"
         aria-label="Catch up with Story so far"

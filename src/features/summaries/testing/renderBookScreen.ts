@@ -1,0 +1,34 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { renderApp } from '@/testing/renderApp';
+
+import { addReadBook } from './addReadBook';
+import { AI_HANDLERS } from './aiHandlers';
+
+/**
+ * Opens `/book/<id>/<route>` for a book made by `addReadBook(account, options.book)`.
+ * `options.prepare(account, book)` writes further records; other options go to `renderApp`.
+ */
+export function renderBookScreen(route, { book, prepare, handlers, ...options } = {}) {
+  // Building the EPUB needs timers, and an earlier test leaves them fake.
+  jest.useRealTimers();
+  return renderApp({
+    ...options,
+    handlers: { ...AI_HANDLERS, ...handlers },
+    url: ({ id }) => `/book/${id}/${route}`,
+    async seed(account) {
+      const addedBook = await addReadBook(account, book);
+      await prepare?.(account, addedBook);
+      return addedBook;
+    },
+  });
+}
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export function countAiRequests(app) {
+  return Object.keys(AI_HANDLERS).flatMap((name) => app.getRequests(name)).length;
+}
