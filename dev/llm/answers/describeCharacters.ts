@@ -6,7 +6,7 @@ import { countMatches, shortenText, splitSentences } from './sentences';
 const MAX_CHARACTER_COUNT = 12;
 const MAX_DESCRIPTION_LENGTH = 170;
 const HOSTILE_WORD =
-  /\b(?:threat|stole|steal|lied|cruel|scorn|sneer|forg|betray|contempt|hate|enemy|seiz|cold|smuggl|accus)/gi;
+  /\b(?:threat|stole|steal|lied|cruel|scorn|sneer|forg|betray|contempt|hate|enemy|seiz|cold|smuggl|accus|trial|abus|lock)/gi;
 const INTRODUCTION = /^(?:,| was| is| had been) (?:a|an|the|who|her|his)\b/;
 const IDENTITY_STATEMENT =
   /\[[AB]\],? (?:is|was|who is|alias|known as|called)(?: really| in fact| also)? (?:\p{Lu}\p{Ll}+\.? )?\[[AB]\](?!['’]s)/u;
@@ -49,7 +49,7 @@ export function describeCharacters(data: string) {
     usedSentences.add(description);
 
     const hostility = countMatches(mentions.join(' '), HOSTILE_WORD) / (mentions.length + 2);
-    const secondaryRole = hostility > 0.2 ? 'antagonist' : 'supporting';
+    const secondaryRole = hostility > 0.15 ? 'antagonist' : 'supporting';
     return {
       name: forms[0],
       role: rank === 0 ? 'protagonist' : secondaryRole,

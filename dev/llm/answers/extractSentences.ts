@@ -8,9 +8,9 @@ const DEPENDENT_OPENING =
   /^(?:And|But|For|He|Her|His|It|Nor|Or|She|So|Such|That|The other|Their|Then|These|They|This|Yet)\b/;
 /** The opening usually sets the scene. It follows a heading, which scores too low to be chosen. */
 const OPENING_SENTENCE_COUNT = 2;
-const OPENING_BONUS = 1;
+const OPENING_BONUS = 1.2;
 /** Excludes headings and fragments, and speech wherever there is enough narration. */
-const MAX_SCORE_DEFICIT = 3.2;
+const MAX_SCORE_DEFICIT = 3.4;
 const IDEAL_SENTENCE_LENGTH = 130;
 const MAX_SENTENCE_LENGTH = 260;
 
@@ -29,7 +29,7 @@ function createScorer(text: string): (sentence: Sentence) => number {
       recurringCount / (words.length + 2) +
       Math.min(nameCount, 2) * 0.6 -
       Math.abs(measureText(sentence) - IDEAL_SENTENCE_LENGTH) / 90 -
-      (isSpeech ? 2 : 0) -
+      (isSpeech ? 3 : 0) -
       (DEPENDENT_OPENING.test(sentence) ? 0.9 : 0) -
       (COMPLETE_SENTENCE.test(sentence) ? 0 : 4) -
       countMatches(sentence, /[()[\]]/g) / 2

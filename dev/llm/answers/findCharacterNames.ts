@@ -12,19 +12,31 @@ const SPEECH_VERB =
 const ACTION_VERB =
   /^(?:\p{Ll}{2,}ed|had|came|went|took|saw|stood|sat|thought|knew|felt|found|made|gave|who|\p{Ll}+[^s]s)$/u;
 const PLACE_MARKER = /^(?:in|at|on|into|near|off|of|a|an|this)$/;
-const FUNCTION_WORD =
-  /^(?:A|An|The|He|She|It|We|They|You|There|This|That|These|What|When|Who|Then|And|But|If|As|No|Some|Every|Nobody|Somebody|Everybody|Everyone|Nothing|Something|Everything|One|His|Her|Their|Its|My|Our|God|St|Chapter|\p{L}+day)$/u;
+const NON_NAME_WORDS = new Set(
+  `A An And As But Chapter Every Everybody Everyone Everything God He Her His If It Its My No Nobody
+  Nothing Now Our She Some Somebody Something St That The Their Then There These They This We What
+  When Who You One Two Three Four Five Six Seven Eight Nine Ten Eleven Twelve Twenty Thirty Forty
+  Monday Tuesday Wednesday Thursday Friday Saturday Sunday`.split(/\s+/),
+);
 const MIN_PERSON_SCORE = 1;
 
-/** Drops leading words that have a capital letter only because they start the sentence. */
-function trimOrdinaryWords(phrase: string, isMidSentence: boolean, lowerCaseWords: Set<string>) {
-  const words = phrase.split(' ');
-  const [firstWord = ''] = words;
-  const isOrdinary =
-    (!isMidSentence && /(?:ly|ing|ed)$/.test(firstWord)) ||
-    FUNCTION_WORD.test(firstWord) ||
-    (!isMidSentence && !isTitle(firstWord) && lowerCaseWords.has(firstWord.toLowerCase()));
-  return words.slice(isOrdinary ? 1 : 0).join(' ');
+/** Drops a first word that may have its capital letter only because it starts the sentence. */
+function trimFirstWord(phrase: string, knownNameWords: Set<string>, lowerCaseWords: Set<string>) {
+  const [firstWord = '', ...otherWords] = phrase.split(' ');
+  const startsFullName = otherWords.length > 0 && !lowerCaseWords.has(firstWord.toLowerCase());
+  const isName =
+    isTitle(firstWord.replace('.', '')) || knownNameWords.has(firstWord) || startsFullName;
+  return isName && !NON_NAME_WORDS.has(firstWord) ? phrase : otherWords.join(' ');
+}
+
+/** Words that have a capital letter inside a sentence, or that repeatedly start one and never lack it. */
+function findNameWords(text: string, lowerCaseWords: Set<string>): Set<string> {
+  const innerWords = text.match(/(?<=[\p{L},;] )\p{Lu}\p{Ll}+/gu) ?? [];
+  const repeatedWords = (text.match(/\p{Lu}\p{Ll}+/gu) ?? []).filter(
+    (word, position, words) =>
+      words.indexOf(word) < position && !lowerCaseWords.has(word.toLowerCase()),
+  );
+  return new Set([...innerWords, ...repeatedWords]);
 }
 
 function scoreMention(name: string, previousWord = '', nextWord = ''): number {
@@ -68,9 +80,10 @@ export function groupNameForms(names: string[]): string[][] {
 /** The names that behave like people in `text`, by their fullest form, most prominent first. */
 export function findCharacterNames(text: string): string[] {
   const lowerCaseWords = new Set(text.match(/(?<!\p{L})\p{Ll}+/gu));
+  const nameWords = findNameWords(text, lowerCaseWords);
   const scoresByName = new Map<string, number>();
   for (const [, previousWord, phrase = '', nextWord] of text.matchAll(MENTION)) {
-    const name = trimOrdinaryWords(phrase, previousWord !== undefined, lowerCaseWords);
+    const name = trimFirstWord(phrase, nameWords, lowerCaseWords);
     if (!name || name.endsWith('.') || name.split(' ').length > 3) continue;
     const score = scoreMention(name, name === phrase ? previousWord : '', nextWord);
     scoresByName.set(name, (scoresByName.get(name) ?? 0) + score);

@@ -4,6 +4,7 @@ import type { SyncedRecord } from '@contracts/syncedRecord';
 
 import { getRecordReference, setSyncedRecord } from '../firestore/syncedRecords';
 import { runBookTransaction, type BookContext } from './bookTransaction';
+import { runWithLease } from './runWithLease';
 
 type ResultCollection = 'summaries' | 'insights';
 
@@ -25,8 +26,10 @@ export async function storeResult(
   context: BookContext,
 ): Promise<void> {
   const reference = getRecordReference(context.userId, collection, result.id);
-  await runBookTransaction(context, (transaction) =>
-    setSyncedRecord(transaction, reference, result),
+  // Each write takes the user's next sync `sequence`. Chapters that finish together queue here for
+  // milliseconds, where their transactions would abort each other and back off for seconds.
+  await runWithLease('syncSequence', context, () =>
+    runBookTransaction(context, (transaction) => setSyncedRecord(transaction, reference, result)),
   );
 }
 
