@@ -2,7 +2,7 @@ import type { ChapterKind } from '@contracts/chapter';
 
 import type { SpineItem } from '../publication/readPackage';
 import { type BookText, MIN_CHAPTER_WORD_COUNT } from './BookText';
-import { isMatter, isNumberedTitle } from './labels';
+import { isChapterLabel, isMatter, isNumberedTitle } from './labels';
 import { BOILERPLATE_TYPE } from './markDivisions';
 import type { Division } from './scanContext';
 import type { Segment } from './segments';
@@ -73,11 +73,7 @@ function isContentsPage(book: BookText, { start, end }: Segment): boolean {
 }
 
 /** Whether an unclassified segment at an edge of the book shows any sign of being matter. */
-function resemblesMatter(
-  book: BookText,
-  segment: Segment,
-  { title }: Pick<Evidence, 'title'>,
-): boolean {
+function resemblesMatter(book: BookText, segment: Segment, title: string): boolean {
   if (book.isDocumentStart(segment.start) && isMatterDocument(book.getDocument(segment.start))) {
     return book.getShare(segment) < 0.5;
   }
@@ -101,12 +97,7 @@ function normaliseTitle(title: string): string {
 }
 
 function isNumbered({ label, labelType }: Segment): boolean {
-  return (
-    labelType === 'chapter' ||
-    labelType === 'ordinal' ||
-    labelType === 'part' ||
-    isNumberedTitle(label)
-  );
+  return isChapterLabel(labelType) || labelType === 'part' || isNumberedTitle(label);
 }
 
 function findBodyStart(
@@ -115,41 +106,46 @@ function findBodyStart(
   declaredKinds: (ChapterKind | null)[],
   evidence: Evidence,
 ): number {
-  const bookWordCount = book.countWords(book.wholeRange);
-  const numberedWordCount = segments
-    .filter(isNumbered)
-    .reduce((sum, segment) => sum + book.countWords(segment), 0);
-  const isNumberedBook = numberedWordCount > bookWordCount / 2;
-  const maxInferredWordCount = bookWordCount * MAX_INFERRED_MATTER_SHARE;
+  const opening = listEdgeIndexes(book, segments, declaredKinds, [...segments.keys()]);
+  const landmarkIndex = segments.findIndex((segment) => segment.start === evidence.bodyLandmark);
+  const landmarkSegment = segments[landmarkIndex];
+  const isChapter = (index: number) =>
+    isChapterLike(segments[index] as Segment, declaredKinds[index]);
+  const isLong = (index: number) =>
+    book.countWords(segments[index] as Segment) >= MIN_CHAPTER_WORD_COUNT;
+
+  // Tools often point the landmark at the cover or the title page, or past a prologue.
+  const isLandmarkTrusted =
+    landmarkSegment !== undefined &&
+    opening.includes(landmarkIndex) &&
+    (isChapter(landmarkIndex) ||
+      (!declaredKinds[landmarkIndex] && book.countWords(landmarkSegment) >= SHORT_PAGE_WORD_COUNT));
+  if (isLandmarkTrusted) {
+    const prologueIndex = segments.findIndex((segment) => segment.labelType === 'narrative');
+    return prologueIndex < 0 ? landmarkIndex : Math.min(prologueIndex, landmarkIndex);
+  }
+
+  // In a book of numbered chapters, whatever precedes the first one is preliminary.
+  let firstChapterIndex = opening.find((index) => isChapter(index) && isLong(index));
+  if (firstChapterIndex !== undefined && isNumberedBook(book, segments)) {
+    while (firstChapterIndex > 0 && isChapter(firstChapterIndex - 1)) firstChapterIndex--;
+    return firstChapterIndex;
+  }
 
   let bodyStart = 0;
-  let inferredWordCount = 0;
-  for (const [index, segment] of segments.entries()) {
-    const declaredKind = declaredKinds[index];
-    if (segment.start === evidence.bodyLandmark) bodyStart = index;
-    if (declaredKind === 'body' || (!declaredKind && isNumbered(segment))) {
-      // What precedes the first numbered chapter without a label of its own is preliminary.
-      return isNumberedBook &&
-        !(segment.start > (evidence.bodyLandmark ?? Infinity) && isTrustedLandmark())
-        ? index
-        : bodyStart;
-    }
-    if (declaredKind || (index === bodyStart && resemblesMatter(book, segment, evidence))) {
-      if (index === bodyStart || inferredWordCount < SHORT_PAGE_WORD_COUNT) bodyStart = index + 1;
-      continue;
-    }
-    inferredWordCount += book.countWords(segment);
-    if (inferredWordCount > Math.max(maxInferredWordCount, MIN_CHAPTER_WORD_COUNT)) break;
+  for (const index of opening) {
+    const segment = segments[index] as Segment;
+    const skippedWordCount = book.countWords({
+      start: segments[bodyStart]?.start ?? 0,
+      end: segment.start,
+    });
+    if (index === firstChapterIndex || skippedWordCount >= SHORT_PAGE_WORD_COUNT) break;
+    const isFrontMatter =
+      isMatter(declaredKinds[index]) ||
+      (index === bodyStart && !isChapter(index) && resemblesMatter(book, segment, evidence.title));
+    if (isFrontMatter) bodyStart = index + 1;
   }
   return bodyStart;
-
-  /** Tools often point the landmark at the cover or the title page. */
-  function isTrustedLandmark(): boolean {
-    const segment = segments[bodyStart];
-    return (
-      segment?.start === evidence.bodyLandmark && book.countWords(segment) >= SHORT_PAGE_WORD_COUNT
-    );
-  }
 }
 
 function findBodyEnd(
@@ -158,19 +154,43 @@ function findBodyEnd(
   declaredKinds: (ChapterKind | null)[],
   bodyStart: number,
 ): number {
-  const maxInferredWordCount = book.countWords(book.wholeRange) * MAX_INFERRED_MATTER_SHARE;
+  const indexesFromEnd = [...segments.keys()].slice(bodyStart + 1).reverse();
   let bodyEnd = segments.length;
-  let inferredWordCount = 0;
-  for (let index = segments.length - 1; index > bodyStart; index--) {
+  for (const index of listEdgeIndexes(book, segments, declaredKinds, indexesFromEnd)) {
     const segment = segments[index] as Segment;
-    const declaredKind = declaredKinds[index];
-    if (declaredKind === 'body' || (!declaredKind && isNumbered(segment))) break;
-    if (declaredKind || (index === bodyEnd - 1 && resemblesMatter(book, segment, { title: '' }))) {
+    if (isChapterLike(segment, declaredKinds[index])) break;
+    if (declaredKinds[index] || (index === bodyEnd - 1 && resemblesMatter(book, segment, ''))) {
       bodyEnd = index;
-      continue;
     }
-    inferredWordCount += book.countWords(segment);
-    if (inferredWordCount > maxInferredWordCount) break;
   }
   return bodyEnd;
+}
+
+/** Returns the prefix of `indexes` that is near enough to an end of the book to be its boundary. */
+function listEdgeIndexes(
+  book: BookText,
+  segments: Segment[],
+  declaredKinds: (ChapterKind | null)[],
+  indexes: number[],
+): number[] {
+  const maxWordCount = Math.max(
+    book.countWords(book.wholeRange) * MAX_INFERRED_MATTER_SHARE,
+    MIN_CHAPTER_WORD_COUNT * 2,
+  );
+  let wordCount = 0;
+  const lastPosition = indexes.findIndex((index) => {
+    if (!isMatter(declaredKinds[index])) wordCount += book.countWords(segments[index] as Segment);
+    return wordCount > maxWordCount;
+  });
+  return lastPosition < 0 ? indexes : indexes.slice(0, lastPosition + 1);
+}
+
+function isChapterLike(segment: Segment, declaredKind: ChapterKind | null | undefined): boolean {
+  return declaredKind ? declaredKind === 'body' : isNumbered(segment);
+}
+
+function isNumberedBook(book: BookText, segments: Segment[]): boolean {
+  return (
+    segments.filter(isNumbered).reduce((share, segment) => share + book.getShare(segment), 0) > 0.5
+  );
 }

@@ -14,6 +14,7 @@ export interface Heading {
 }
 
 const MAX_UNMARKED_HEADING_LENGTH = 80;
+const ORNAMENT_PATTERN = /^[\s*#~_.·•—–⁂❦-]+$/;
 /** "Chapter 3 explains the method" and "Part two was worse," are sentences, not headings. */
 const SENTENCE_PATTERN = /^\S+ \S*[^\s.:—–-] [a-z]|^[a-z]|[,;，。]$/;
 
@@ -30,7 +31,7 @@ export async function findHeadings(
     const heading = line.headingElement
       ? readHeading(book, start)
       : readUnmarkedHeading(book, start);
-    if (heading) headings.push(heading);
+    if (heading && !ORNAMENT_PATTERN.test(heading.label)) headings.push(heading);
     await slicer.yieldIfNeeded();
   }
   return headings.filter((_, index) => !isContentsEntry(book, headings, index, range.end));

@@ -14,16 +14,22 @@ function createGroup(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 
-const NUMBER_WORD = createGroup(`
-  one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, \\w+teen,
-  (?:twen|thir|for|fif|six|seven|eigh|nine)ty, first, second, third, fourth, fifth, sixth, seventh,
-  eighth, ninth, tenth, eleventh, twelfth, \\w+teenth, \\w+tieth, last, premi[eè]re?, seconde,
-  \\w+i[eè]me, (?:primer|segund|tercer|cuart|quart|quint|sext|prim|terz|primeir|terceir)[oa],
-  \\S+te[sr], перв\\S+, втор\\S+, трет\\S+, \\S+тая, \\S+мая
+const CARDINAL_WORD = createGroup(`
+  one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve,
+  (?:thir|four|fif|six|seven|eigh|nine)teen, (?:twen|thir|for|fif|six|seven|eigh|nine)ty
+`);
+const ORDINAL_WORD = createGroup(`
+  first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth,
+  \\w+teenth, \\w+tieth, last, premi[eè]re?, seconde, \\w+ième,
+  (?:primer|segund|tercer|cuart|quart|quint|sext|prim|terz|primeir|terceir)[oa],
+  (?:ers|zwei|drit|vier|fünf|sechs|sieb(?:en)?|ach|neun|\\S*zehn|elf|zwölf|\\S+igs)te[sr],
+  перв\\S+, втор\\S+, трет\\S+, \\S+тая, \\S+мая
 `);
 const ROMAN_NUMERAL = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
-const WORD_END = "(?![a-z\\u00c0-\\u04ff'’])";
-const NUMBER = `(?:\\d+|${ROMAN_NUMERAL}|${NUMBER_WORD})${WORD_END}`;
+const WORD_END = "(?![\\da-z\\u00c0-\\u04ff'’])";
+/** Four digits are a year, unless a word such as "Chapter" precedes them. */
+const BARE_NUMBER = `(?:\\d{1,3}|${ROMAN_NUMERAL}|${CARDINAL_WORD}(?:[- ]${CARDINAL_WORD})?)`;
+const NUMBER = `(?:${BARE_NUMBER}|\\d+|${ORDINAL_WORD})${WORD_END}`;
 const HAN_NUMBER = '[\\d０-９〇○零一二三四五六七八九十百千两廿卅]+';
 
 const CHAPTER_WORD = createGroup(`
@@ -42,7 +48,7 @@ const NARRATIVE_LABEL = createGroup(`
 `);
 const FRONT_MATTER_LABEL = createGroup(`
   (?:front )?cover ?(?:page|image)?, (?:half[- ]?)?title(?:[- ]?page)?, frontispiece, imprint,
-  copyright(?: page| notice| information)?, dedication, epigraph, (?:table of |brief )?contents, toc,
+  copyright(?: page| notice| information)?, dedication, epigraph, (?:table of |brief |the )?contents, toc,
   (?:list of )?(?:illustrations|figures|tables|plates|maps|abbreviations|characters),
   (?:preface|foreword)(?: (?:to|by|of|for) .*)?, introductory(?: note)?, prefatory note,
   introduction(?: (?:and|by) .*| to .* edition)?, dramatis person(?:ae|æ), cast of characters,
@@ -57,7 +63,7 @@ const FRONT_MATTER_LABEL = createGroup(`
   الغلاف, المحتويات, مقدمة, תוכן העניינים, הקדמה, זכויות יוצרים
 `);
 const BACK_MATTER_LABEL = createGroup(`
-  (?:foot|end ?|explanatory )?notes?, notes (?:on|to) (?:["“‘].*|chapter .*|the text),
+  (?:foot|end ?)note, (?:foot|end ?|explanatory )?notes, notes (?:on|to) (?:["“‘].*|chapter .*|the text),
   afterword(?: by .*)?, appendi(?:x|ces)(?:[ .:].*)?, (?:select(?:ed)? )?bibliography, references,
   works cited, further reading, glossary, (?:general )?index, acknowledge?ments?, credits, colophon,
   uncopyright, about the (?:authors?|translator|publisher|illustrator), author biography,
@@ -85,7 +91,7 @@ const PATTERNS: [LabelType, RegExp][] = [
     ),
   ],
   ['part', new RegExp(`^(?:第 ?${HAN_NUMBER} ?[部卷巻篇编編]|卷${HAN_NUMBER})`)],
-  ['ordinal', new RegExp(`^(?:${NUMBER}(?:-${NUMBER})?|${HAN_NUMBER})$`)],
+  ['ordinal', new RegExp(`^(?:${BARE_NUMBER}|(?!\\d{4})${HAN_NUMBER})$`)],
   ['narrative', new RegExp(`^(?:the )?${NARRATIVE_LABEL}${WORD_END}`)],
   [
     'frontMatter',
@@ -95,7 +101,8 @@ const PATTERNS: [LabelType, RegExp][] = [
 ];
 
 const NUMBERED_TITLE_PATTERN = new RegExp(`^(?:\\d+[.:)]? |${ROMAN_NUMERAL}[.:] )`);
-const CHAPTER_WORD_WITHOUT_SPACE_PATTERN = new RegExp(`^(${CHAPTER_WORD})(?=${NUMBER})`, 'i');
+const UNSPACED_NUMBER_PATTERN = new RegExp(`^(${CHAPTER_WORD})(?=${NUMBER})`, 'i');
+const CHAPTER_NUMBER_PATTERN = new RegExp(`^${CHAPTER_WORD} (?:the )?${NUMBER}`, 'i');
 const ROMAN_NUMERAL_PATTERN = new RegExp(`^${ROMAN_NUMERAL}$`, 'i');
 
 export function classifyLabel(label: string): LabelType | null {
@@ -110,6 +117,10 @@ export function isMatter(type: string | null | undefined): type is 'frontMatter'
   return type === 'frontMatter' || type === 'backMatter';
 }
 
+export function isChapterLabel(type: LabelType | null | undefined): boolean {
+  return type === 'chapter' || type === 'ordinal';
+}
+
 /** Whether `label` is a title after a bare number, as in "IV. The Storm". */
 export function isNumberedTitle(label: string): boolean {
   return NUMBERED_TITLE_PATTERN.test(label.toLowerCase());
@@ -119,7 +130,10 @@ export function isRomanNumeral(word: string): boolean {
   return ROMAN_NUMERAL_PATTERN.test(word);
 }
 
-/** Restores the space that a dropped line break leaves out, as in "CHAPTERXXVII". */
+/** Repairs labels that have lost a line break, such as "CHAPTERXXVII" and "Chapter I The Storm". */
 export function separateChapterNumber(label: string): string {
-  return label.replace(CHAPTER_WORD_WITHOUT_SPACE_PATTERN, '$1 ');
+  const spacedLabel = label.replace(UNSPACED_NUMBER_PATTERN, '$1 ');
+  const number = CHAPTER_NUMBER_PATTERN.exec(spacedLabel)?.[0] ?? '';
+  const rest = spacedLabel.slice(number.length);
+  return number && /^ [A-Z“"‘]/.test(rest) ? `${number}.${rest}` : spacedLabel;
 }

@@ -31,6 +31,11 @@ export function markBoilerplate(book: BookText): void {
   for (const line of lastLines.slice(licenceStart)) line.division = licence;
 }
 
+export function isInsideBoilerplate({ lines }: BookText, lineIndex: number): boolean {
+  const division = lines[lineIndex]?.division;
+  return division?.type === BOILERPLATE_TYPE && division === lines[lineIndex - 1]?.division;
+}
+
 /** Returns the front and back matter that landmarks point to, by line index. */
 export function findLandmarkDivisions(
   book: BookText,

@@ -1,6 +1,7 @@
 import { MAX_CHAPTER_TEXT_LENGTH } from '@contracts/limits';
 
 import { type BookText, MIN_CHAPTER_WORD_COUNT } from './BookText';
+import { isInsideBoilerplate } from './markDivisions';
 import type { Segment } from './segments';
 
 /** A longer chapter would be slow to open and to paginate. */
@@ -28,8 +29,10 @@ export function mergeShortSegments(book: BookText, segments: Segment[]): Chapter
     (first[0]?.kind === 'body') === (second[0]?.kind === 'body');
   for (const segment of segments) {
     const group = groups.at(-1);
-    if (group && canMerge(group, [segment]) && (isShort(group) || group.at(-1)?.isPartHeading))
-      group.push(segment);
+    const isOpen =
+      group &&
+      (isShort(group) || group.at(-1)?.isPartHeading || isInsideBoilerplate(book, segment.start));
+    if (isOpen && canMerge(group, [segment])) group.push(segment);
     else groups.push([segment]);
   }
 

@@ -99,15 +99,17 @@ class DocumentScanner implements MarkupHandler {
     const { context } = this;
     if (parent.name === 'style') this.document.stylesheets.push({ css: text });
     if (context.isSkipped || (context.isPageMarker && isPageNumber(text))) return;
-    if (text.trim() !== '') {
-      const line = this.addContent(sourceOffset);
-      if (context.isCaption) {
-        line.hasCaption = true;
-        line.wordCount += countWords(text);
-        return;
-      }
+    if (text.trim() === '') {
+      if (this.line) this.lineText += ' ';
+      return;
     }
-    if (this.line) this.lineText += text;
+    const line = this.addContent(sourceOffset);
+    if (context.isCaption) {
+      line.hasCaption = true;
+      line.wordCount += countWords(text);
+    } else {
+      this.lineText += text;
+    }
   }
 
   finishDocument(sourceLength: number): ScannedDocument {

@@ -4,7 +4,7 @@ import { collapseWhitespace } from '../markup/nodes';
 import type { TimeSlicer } from '../TimeSlicer';
 import { type BookText, type LineRange, MIN_CHAPTER_WORD_COUNT } from './BookText';
 import { findHeadings, type Heading, readHeading } from './findHeadings';
-import { isMatter } from './labels';
+import { isChapterLabel, isMatter } from './labels';
 import {
   getOwnRange,
   listSections,
@@ -33,11 +33,12 @@ export async function subdivideSections(
 
   for (const section of sections) {
     const range = getOwnRange(section);
-    const isChapter = section.labelType === 'chapter' || section.labelType === 'ordinal';
+    const isChapter = isChapterLabel(section.labelType);
     const isOversized = book.countCharacters(range) > MAX_CHAPTER_TEXT_LENGTH;
     const isMostOfBook = book.getShare(range) > MAJORITY_SHARE;
     const isUndivided = isMostOfBook && (isOversized || isTocSparse);
-    if (isMatter(section.labelType) && !isUndivided) continue;
+    // A table of contents that ends at "Title page" has the whole book under that label.
+    if (isMatter(section.labelType) && !(isUndivided && substantialSections.length === 0)) continue;
     if (isChapter && !isOversized) continue;
 
     const headings = (await findHeadings(book, range, slicer)).filter(

@@ -2,7 +2,8 @@ import { decodeText } from '../archive/decodeText';
 import { decodeDataUri, detectImageFormat, SVG_MEDIA_TYPE } from '../archive/images';
 import type { Archive } from '../archive/openArchive';
 import { resolveReference } from '../archive/paths';
-import { findElements, getImageUrl } from '../markup/nodes';
+import { countWords } from '../chapters/countWords';
+import { findElements, findElementsByName, getImageUrl, getTextContent } from '../markup/nodes';
 import { parseTree } from '../markup/parseTree';
 import type { TimeSlicer } from '../TimeSlicer';
 import type { BookFile } from '../types';
@@ -10,6 +11,7 @@ import type { Landmark, PackageDocument } from './readPackage';
 
 /** A cover page can wrap an SVG file that wraps the bitmap. */
 const MAX_WRAPPER_COUNT = 2;
+const MAX_COVER_PAGE_WORD_COUNT = 1;
 
 export async function readCover(
   archive: Archive,
@@ -41,6 +43,13 @@ export async function readCover(
     if ((format && format.mediaType !== SVG_MEDIA_TYPE) || depth === MAX_WRAPPER_COUNT) return file;
 
     const wrapper = await parseTree(await decodeText(bytes, slicer), slicer);
+    // A page with text is a title page, and its image is an ornament or a publisher's logo.
+    if (
+      findElementsByName(wrapper, 'body').some(
+        (body) => countWords(getTextContent(body)) > MAX_COVER_PAGE_WORD_COUNT,
+      )
+    )
+      return null;
     const imageUrl = findElements(wrapper, () => true)
       .map(getImageUrl)
       .find(Boolean);

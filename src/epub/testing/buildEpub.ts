@@ -96,7 +96,8 @@ export function buildEntries(description: EpubDescription = {}) {
   const chapters = description.chapters ?? (description.documents ? [] : DEFAULT_CHAPTERS);
   const documents = description.documents ?? chapters.map(convertChapterToDocument);
   const toc =
-    description.toc ?? chapters.map(({ title }, index) => ({ title, href: documents[index].href }));
+    description.toc ??
+    chapters.map(({ title }, index) => ({ title, href: documents[index]?.href }));
   const cover =
     description.cover === true
       ? { href: 'front.png', mediaType: 'image/png', content: PNG_BYTES }
