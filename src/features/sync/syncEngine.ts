@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { COLLECTION_NAMES, type AnyRecord, type CollectionName } from '@contracts/collections';
+import { COLLECTION_NAMES, type CollectionName } from '@contracts/collections';
 
 import type { Account } from '@/storage/account';
 import { IS_SYNC_ENABLED } from '@/storage/deviceSettings';
@@ -9,6 +9,7 @@ import type { DeviceValue } from '@/storage/deviceValues';
 
 import { deleteAccount, isAccountDeletedError } from './deleteAccount';
 import { synchronize } from './synchronize';
+import { isCurrentVersion, type RejectedRecords } from './uploads';
 
 export const EDIT_DELAY_MS = 2_000;
 /** Every page turn within this time shares one request. */
@@ -48,7 +49,7 @@ export function createSyncEngine(account: Account): SyncEngine {
     failureCount: 0,
     rejectedRecordCount: 0,
   }));
-  const rejectedRecords = new Set<AnyRecord>();
+  const rejectedRecords: RejectedRecords = new Map();
   const timersByDelay = new Map<number, ReturnType<typeof setTimeout>>();
   let abortController = new AbortController();
   let isRerunRequested = false;
@@ -82,7 +83,10 @@ export function createSyncEngine(account: Account): SyncEngine {
   }
 
   function finishSync(failureCount: number): void {
-    store.setState({ isSyncing: false, failureCount, rejectedRecordCount: rejectedRecords.size });
+    const rejectedRecordCount = [...rejectedRecords].filter(([record, collection]) =>
+      isCurrentVersion(storage, { collection, record }),
+    ).length;
+    store.setState({ isSyncing: false, failureCount, rejectedRecordCount });
     if (isRerunRequested) requestSync();
     else if (failureCount > 0) {
       clearTimers();

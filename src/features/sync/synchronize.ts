@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, type AnyRecord, type CollectionName } from '@contracts/collections';
+import { COLLECTION_NAMES, type CollectionName } from '@contracts/collections';
 import type { SyncCursor, SyncResponse } from '@contracts/sync';
 
 import type { Account } from '@/storage/account';
@@ -6,14 +6,19 @@ import { IS_SYNC_ENABLED, SYNC_CURSOR } from '@/storage/deviceSettings';
 import { refreshTimezone } from '@/storage/profile';
 
 import { applyServerRecord, prepareServerRecords } from './serverRecords';
-import { collectUploads, isCurrentVersion, lowerTimestamps, type PendingUpload } from './uploads';
+import {
+  collectUploads,
+  isCurrentVersion,
+  lowerTimestamps,
+  type PendingUpload,
+  type RejectedRecords,
+} from './uploads';
 
 const INITIAL_CURSOR: SyncCursor = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, 0]));
 const DELETION_COLLECTIONS: CollectionName[] = ['bookDeletions'];
 
 export interface SyncOptions {
-  /** Receives the versions that the server rejects. They stay local and are not sent again. */
-  rejectedRecords?: Set<AnyRecord>;
+  rejectedRecords?: RejectedRecords;
   signal?: AbortSignal;
 }
 
@@ -22,7 +27,7 @@ async function applyResponse(
   account: Account,
   uploads: PendingUpload[],
   { results, downloads }: Extract<SyncResponse, { status: 'applied' }>,
-  rejectedRecords: Set<AnyRecord>,
+  rejectedRecords: RejectedRecords,
 ): Promise<boolean> {
   const { storage } = account;
   const winners = uploads.flatMap(({ collection }, index) => {
@@ -41,7 +46,7 @@ async function applyResponse(
   uploads.forEach((upload, index) => {
     const { collection, record } = upload;
     if (isOutdated && collection !== 'bookDeletions') return;
-    if (results[index]?.status === 'invalid') rejectedRecords.add(record);
+    if (results[index]?.status === 'invalid') rejectedRecords.set(record, collection);
     else if (isCurrentVersion(storage, upload)) {
       storage[collection].replica.setEntry({ record, isUnsynced: false });
     }
@@ -56,7 +61,7 @@ async function applyResponse(
  */
 export async function synchronize(
   account: Account,
-  { rejectedRecords = new Set(), signal }: SyncOptions = {},
+  { rejectedRecords = new Map(), signal }: SyncOptions = {},
 ): Promise<void> {
   const { storage } = account;
   const { deviceValues, writeQueue } = storage;

@@ -7,6 +7,9 @@ export interface PendingUpload extends Upload {
   record: AnyRecord;
 }
 
+/** The versions that the server rejected. They stay local and are not sent again. */
+export type RejectedRecords = Map<AnyRecord, CollectionName>;
+
 export function isCurrentVersion(storage: Storage, { collection, record }: PendingUpload): boolean {
   return storage[collection].replica.getEntry(record.id)?.record === record;
 }
@@ -15,7 +18,7 @@ export function isCurrentVersion(storage: Storage, { collection, record }: Pendi
 export async function collectUploads(
   storage: Storage,
   collections: CollectionName[],
-  rejectedRecords: ReadonlySet<AnyRecord>,
+  rejectedRecords: RejectedRecords,
 ): Promise<PendingUpload[]> {
   const uploads: PendingUpload[] = [];
   let length = 0;

@@ -2,8 +2,6 @@ import { format as formatDate } from 'date-fns/format';
 
 import type { Annotation } from '@contracts/annotation';
 
-import { KIND_LABELS } from '@/features/annotations/annotationRecords';
-
 import { escapeInlineText, escapeTextLines } from './escapeMarkdown';
 import type { BookAnnotations } from './groupAnnotations';
 
@@ -11,7 +9,7 @@ const JSON_FORMAT_VERSION = 1;
 const MAX_FILE_TITLE_LENGTH = 50;
 
 function formatAnnotation({ kind, color, text, question, noteBody, createdAt }: Annotation) {
-  const details = [KIND_LABELS[kind], color, formatDate(createdAt, 'd MMMM yyyy')];
+  const details = [kind, color, formatDate(createdAt, 'd MMMM yyyy')];
   return [
     text.trim() &&
       escapeTextLines(text)
