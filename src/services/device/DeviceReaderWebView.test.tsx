@@ -17,7 +17,7 @@ jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => {
   const { Component } = require('react');
   return {
     __esModule: true,
-    default: class extends Component {
+    default: class NativeWebViewStub extends Component {
       render = () => null;
     },
     Commands: { injectJavaScript: jest.fn() },
