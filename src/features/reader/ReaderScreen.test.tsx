@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { repeatWord } from '@/epub/testing/buildEpub';
 import { updatePreferences } from '@/storage/profile';

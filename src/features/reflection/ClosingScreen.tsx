@@ -81,15 +81,12 @@ export function ClosingScreen({ book, lastPassage, onClose }: ClosingScreenProps
               {book.author}
             </Text>
           </View>
-          <Card className="flex-row px-1">
+          <Card className="flex-row flex-wrap gap-2 px-2">
             <Figure value={formatMinutes(seconds / 60)} label="Time spent" />
-            <Figure
-              value={String(dayCount)}
-              label={dayCount === 1 ? 'Day of reading' : 'Days of reading'}
-            />
+            <Figure value={String(dayCount)} label={dayCount === 1 ? 'Day' : 'Days'} />
             <Figure
               value={String(passages.length)}
-              label={passages.length === 1 ? 'Passage saved' : 'Passages saved'}
+              label={passages.length === 1 ? 'Passage' : 'Passages'}
             />
           </Card>
           <Card className="gap-3 p-5">
@@ -122,7 +119,7 @@ export function ClosingScreen({ book, lastPassage, onClose }: ClosingScreenProps
 
 function Figure({ value, label }: { value: string; label: string }) {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="flex-1 items-center gap-0.5">
+    <View accessible aria-label={`${label}: ${value}`} className="grow items-center gap-0.5">
       <Text variant="heading" className="text-center">
         {value}
       </Text>

@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 
 import type { Book } from '@contracts/book';
 import type { Chapter } from '@contracts/chapter';
@@ -39,7 +39,7 @@ export function ReaderPanel({ panel, book, chapters, controller, onClose }: Read
 
   function openExternalLink(url: string) {
     onClose();
-    openURL(url).catch(() =>
+    Linking.openURL(url).catch(() =>
       showToast({ icon: ExternalLink, message: 'No app on this phone can open that link.' }),
     );
   }

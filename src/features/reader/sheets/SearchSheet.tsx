@@ -48,13 +48,12 @@ function SearchForm({
   const [wholeBookQuery, setWholeBookQuery] = useState<string | null>(null);
   const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
   const isWholeBook = wholeBookQuery === query;
-  const chapterCount = chapters.length;
   const request = useMemo(
     () =>
       query === ''
         ? null
-        : { query, chapterCount, limit: isWholeBook ? null : controller.getReadLimit() },
-    [query, chapterCount, isWholeBook, controller],
+        : { query, chapters, limit: isWholeBook ? null : controller.getReadLimit() },
+    [query, chapters, isWholeBook, controller],
   );
   const { matches, status } = useBookSearch(controller.getOpenedBook, request);
 

@@ -1,10 +1,14 @@
+import type { Chapter } from '@contracts/chapter';
+
 import type { OpenedBook, SearchMatch, TextLocation } from '@/epub/types';
 
-export const MAX_MATCH_COUNT = 500;
+export const MAX_MATCH_COUNT = 200;
+
+type SearchedChapter = Pick<Chapter, 'index' | 'kind' | 'isRead'>;
 
 export interface SearchOptions {
   query: string;
-  chapterCount: number;
+  chapters: SearchedChapter[];
   /** Nothing at or after this location is returned. Null searches the whole book. */
   limit: TextLocation | null;
   signal: AbortSignal;
@@ -22,13 +26,19 @@ function trimToLimit(matches: SearchMatch[], limitOffset: number): SearchMatch[]
     });
 }
 
+/** A new book opens after its front matter, and a preface that was skipped can reveal the plot. */
+function isWithinLimit({ index, kind, isRead }: SearchedChapter, limit: TextLocation): boolean {
+  return (
+    index === limit.chapterIndex || (index < limit.chapterIndex && (kind === 'body' || isRead))
+  );
+}
+
 /** Searches in reading order, and stops at `MAX_MATCH_COUNT`. */
 export async function searchBook(openedBook: OpenedBook, options: SearchOptions): Promise<void> {
-  const { query, chapterCount, limit, signal, onMatches } = options;
-  const lastChapterIndex = limit?.chapterIndex ?? chapterCount - 1;
+  const { query, chapters, limit, signal, onMatches } = options;
   let matches: SearchMatch[] = [];
 
-  for (let index = 0; index <= lastChapterIndex && matches.length < MAX_MATCH_COUNT; index++) {
+  for (const { index } of chapters.filter((chapter) => !limit || isWithinLimit(chapter, limit))) {
     const chapterMatches = await openedBook.searchChapter(index, query);
     if (signal.aborted) return;
     const allowedMatches =
@@ -38,5 +48,6 @@ export async function searchBook(openedBook: OpenedBook, options: SearchOptions)
     if (allowedMatches.length === 0) continue;
     matches = [...matches, ...allowedMatches].slice(0, MAX_MATCH_COUNT);
     onMatches(matches);
+    if (matches.length === MAX_MATCH_COUNT) return;
   }
 }

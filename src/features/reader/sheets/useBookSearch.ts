@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { OpenedBook, SearchMatch, TextLocation } from '@/epub/types';
+import type { OpenedBook, SearchMatch } from '@/epub/types';
 
-import { searchBook } from './searchBook';
+import { searchBook, type SearchOptions } from './searchBook';
 
-export interface SearchRequest {
-  query: string;
-  chapterCount: number;
-  limit: TextLocation | null;
-}
+type SearchRequest = Pick<SearchOptions, 'query' | 'chapters' | 'limit'>;
 
 interface SearchResult {
   matches: SearchMatch[];

@@ -1,6 +1,5 @@
-import { buildEpub, repeatWord } from '@/epub/testing/buildEpub';
-import { importBook } from '@/features/library/importing/importBook';
-import { createMemoryFile } from '@dev/fakes/createMemoryFile';
+import { repeatWord } from '@/epub/testing/buildEpub';
+import { importTestBook } from '@/features/import/testing/importTestBook';
 
 const CHAPTER_WORDS = ['anchor', 'beacon', 'cinder', 'dagger'];
 
@@ -14,8 +13,8 @@ function describeChapter(word, index) {
 }
 
 /** Imports a book of a preface (index 0), four chapters (1 to 4) and endnotes (5). */
-export async function addReaderBook(account) {
-  const bytes = await buildEpub({
+export function addReaderBook(account) {
+  return importTestBook(account, {
     title: 'The Lighthouse',
     chapters: [
       { title: 'Preface', type: 'preface' },
@@ -27,6 +26,4 @@ export async function addReaderBook(account) {
       },
     ],
   });
-  const { book } = await importBook(account, createMemoryFile('lighthouse.epub', bytes));
-  return book;
 }

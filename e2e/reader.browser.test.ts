@@ -1,0 +1,49 @@
+import {
+  openBookByTitle,
+  selectParagraphStart,
+  tapControl,
+  turnPage,
+  waitForReader,
+} from './support/readerActions';
+import { setUpPreview } from './support/setUpPreview';
+
+const openApp = setUpPreview();
+
+async function openSampleBook() {
+  const app = await openApp({ login: 'seeded' });
+  await openBookByTitle(app, 'The Drowned Bell');
+  return app;
+}
+
+/** The x coordinate of the chapter's heading, which is one page width less for each page turned. */
+async function getHeadingX({ bookPage }) {
+  const heading = bookPage.getByRole('heading', { name: 'What the Bell Said' });
+  return Math.round((await heading.boundingBox()).x);
+}
+
+test('shows the same page after an offline page turn and a restart', async () => {
+  const app = await openSampleBook();
+  const firstPageX = await getHeadingX(app);
+  await app.setOffline(true);
+  await turnPage(app);
+  await app.page.waitForTimeout(1_000);
+  await app.setOffline(false);
+
+  await app.reload();
+  await waitForReader(app);
+
+  expect(await getHeadingX(app)).toBe(firstPageX - app.page.viewportSize().width);
+});
+
+test('lists the selected text in Highlights & notes and draws it on the page', async () => {
+  const app = await openSampleBook();
+  const selectedText = await selectParagraphStart(app, 'By morning the kitchen', 60);
+  await app.page.getByRole('button', { name: 'Highlight pink' }).tap();
+  await tapControl(app, 'Notes');
+
+  await app.page.getByText(selectedText, { exact: true }).tap();
+
+  const visitedPage = app.page.locator('iframe[title="Book page"]').last().contentFrame();
+  await app.page.getByRole('button', { name: 'Back to my place' }).waitFor();
+  expect(await visitedPage.locator('[data-color="pink"] > *').first().isVisible()).toBe(true);
+});
