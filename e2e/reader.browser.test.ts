@@ -16,9 +16,9 @@ async function openSampleBook() {
 }
 
 /** The x coordinate of the chapter's heading, which is one page width less for each page turned. */
-async function getHeadingX({ bookPage }) {
+function getHeadingX({ bookPage }) {
   const heading = bookPage.getByRole('heading', { name: 'What the Bell Said' });
-  return Math.round((await heading.boundingBox()).x);
+  return heading.evaluate((element) => Math.round(element.getBoundingClientRect().x));
 }
 
 test('shows the same page after an offline page turn and a restart', async () => {
