@@ -25,17 +25,16 @@ const TYPE_BY_LEADING_TRAIT: Record<Trait, PersonalityType> = {
 
 const DESCRIPTIONS: Record<PersonalityType, string> = {
   nightPhilosopher:
-    'You read once the world has gone quiet, and you let a book’s best ideas follow you to sleep.',
+    'You read once the world has gone quiet, and a book’s best ideas follow you to sleep.',
   midnightSleuth:
     'You like your suspense after dark. “One more chapter” is a promise you are happy to break.',
   morningLark:
     'You give a book the freshest part of your day, then carry its pages with you until evening.',
   stormChaser:
     'You head for the chapters where everything is at stake, and feel at home in the thick of it.',
-  deepDiver:
-    'You choose quiet books with a lot beneath the surface, and come up with something to keep.',
+  deepDiver: 'You choose books with hidden depths, and you surface with something worth keeping.',
   openHeart:
-    'You read for the people. Their muddles, joys and second chances matter to you like a friend’s.',
+    'You read for the people, and you feel their muddles, joys and second chances as yours.',
   cartographer:
     'You read to see how the world fits together, and every book fills in a corner of the map.',
   islandHopper:

@@ -26,7 +26,7 @@ export const SeriesLine = memo(function SeriesLine({ series, layout }: SeriesLin
   const getY = ({ y }: ChartPoint) => yScale(y);
   const dots = points.filter((point) => point.color !== undefined);
   const isDense = dots.length > 1 && unitWidth < DENSE_UNIT_WIDTH;
-  const dotRadius = Math.max(MIN_DOT_RADIUS, Math.min(MAX_DOT_RADIUS, unitWidth / 2.2));
+  const dotRadius = isDense ? Math.max(MIN_DOT_RADIUS, unitWidth / 2.2) : MAX_DOT_RADIUS;
 
   return (
     <G>

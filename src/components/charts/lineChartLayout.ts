@@ -6,6 +6,7 @@ const LABEL_GAP = 8;
 /** Keeps the marker of a first, last or highest point inside the canvas. */
 const POINT_INSET = 11;
 const X_AXIS_HEIGHT = 28;
+const SPARSE_TICK_COUNT = 5;
 
 export interface ChartPoint {
   /** An integer, such as a chapter number or a day number. */
@@ -35,11 +36,14 @@ function estimateLabelWidth(labels: string[]): number {
   return Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH;
 }
 
-/** Evenly spaced integers from `min`, no more than `maxCount` of them. */
-function chooseTicks(min: number, max: number, maxCount: number): number[] {
-  const step = Math.max(1, Math.ceil((max - min) / Math.max(1, maxCount - 1)));
-  const count = Math.floor((max - min) / step) + 1;
-  return Array.from({ length: count }, (_, index) => min + index * step);
+/** Every integer from `min` to `max` if all fit, or else a few that include both ends. */
+function chooseTicks(min: number, max: number, fittingCount: number): number[] {
+  const span = max - min;
+  if (span < fittingCount) return Array.from({ length: span + 1 }, (_, index) => min + index);
+  const gapCount = Math.max(1, Math.min(fittingCount, SPARSE_TICK_COUNT) - 1);
+  return Array.from({ length: gapCount + 1 }, (_, index) =>
+    Math.round(min + (index * span) / gapCount),
+  );
 }
 
 export function computeLineChartLayout(
@@ -59,14 +63,12 @@ export function computeLineChartLayout(
   const yScale = scaleLinear([Math.min(...yTicks), Math.max(...yTicks)], [plotBottom, POINT_INSET]);
 
   const labelWidth = estimateLabelWidth([formatX(minX), formatX(maxX)]);
-  const maxTickCount = Math.floor(plotWidth / (labelWidth * 1.5)) + 1;
-  const xLabels = chooseTicks(minX, maxX, Math.min(maxTickCount, maxX - minX < 12 ? 12 : 7)).map(
-    (tick) => ({
-      tick,
-      text: formatX(tick),
-      x: Math.min(xScale(tick), width - labelWidth / 2),
-    }),
-  );
+  const fittingCount = Math.floor(plotWidth / (labelWidth * 1.5)) + 1;
+  const xLabels = chooseTicks(minX, maxX, fittingCount).map((tick) => ({
+    tick,
+    text: formatX(tick),
+    x: Math.min(xScale(tick), width - labelWidth / 2),
+  }));
 
   return { xScale, yScale, xLabels, plotLeft, plotBottom, unitWidth: plotWidth / (maxX - minX) };
 }

@@ -27,6 +27,7 @@ export function PersonalityResult({
   const cardWidth = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width - 2 * SCREEN_PADDING);
   const cardRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const reasonsOffset = useRef(0);
   const share = useMutation({
     mutationFn: () => sharing.shareViewImage(cardRef, SHARE_IMAGE_SIZE),
     onError: () =>
@@ -42,7 +43,9 @@ export function PersonalityResult({
       <ScrollView ref={scrollRef} contentContainerClassName="gap-3 px-5 pb-3">
         {children}
         <PersonalityCard ref={cardRef} personality={personality} width={cardWidth} />
-        <ReasonsCard personality={personality} />
+        <View onLayout={({ nativeEvent }) => (reasonsOffset.current = nativeEvent.layout.y)}>
+          <ReasonsCard personality={personality} />
+        </View>
       </ScrollView>
       <View
         className="flex-row gap-3 px-5 pt-3"
@@ -52,7 +55,7 @@ export function PersonalityResult({
           label="Why this type?"
           variant="secondary"
           className="shrink"
-          onPress={() => scrollRef.current?.scrollToEnd()}
+          onPress={() => scrollRef.current?.scrollTo({ y: reasonsOffset.current })}
         />
         <Button
           label="Share"

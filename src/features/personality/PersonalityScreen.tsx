@@ -77,13 +77,13 @@ export function PersonalityScreen() {
     if (!isUnlocked) {
       const remaining = formatCount(
         PERSONALITY_MIN_CHAPTER_COUNT - readChapterCount,
-        'more chapter',
+        readChapterCount > 0 ? 'more chapter' : 'chapter',
       );
       return (
         <PersonalityTeaser
           icon={Lock}
-          title="What kind of reader are you?"
-          message={`Read ${remaining}, in any book, to find out.`}
+          title="Discover your type"
+          message={`Read ${remaining}, in any book, to find out what kind of reader you are.`}
         >
           <UnlockProgress readChapterCount={readChapterCount} />
           <Button

@@ -61,7 +61,7 @@ export function ProgressChart({ books }: { books: ChartedBook[] }) {
         yTicks={PERCENT_TICKS}
         formatY={formatPercent}
         formatX={span > MAX_DAY_LABEL_SPAN ? formatMonthTick : formatDayTick}
-        height={160}
+        height={144}
         label={`Progress over time. ${summaries.join('. ')}.`}
         selection={selection}
         selectionLabel={selectionLabel}

@@ -44,7 +44,7 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
   );
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-1">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <View
@@ -53,12 +53,12 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
             className="flex-row items-center gap-1.5"
           >
             <Icon icon={Flame} color={streak.current > 0 ? 'streak' : 'secondary'} size={30} />
-            <Text variant="display" className="shrink text-4xl">
-              {streak.current}
-              <Text variant="label" className="tracking-normal">
-                {'  '}day streak
+            <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+              <Text variant="display" className="text-4xl">
+                {streak.current}
               </Text>
-            </Text>
+              <Text variant="label">day streak</Text>
+            </View>
           </View>
           <Text variant="secondary">Longest streak {formatCount(streak.longest, 'day')}</Text>
           <Text className="mt-0.5 font-medium text-sm text-accent-text">
@@ -70,7 +70,7 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
       <BarChart
         bars={bars}
         minAxisValue={dailyGoalMin * 1.5}
-        height={bars.some(({ value }) => value > 0) ? 96 : 44}
+        height={bars.some(({ value }) => value > 0) ? 88 : 44}
         label={`Minutes read this week: ${dailyMinutes.join(', ')}`}
       />
     </Card>
