@@ -48,7 +48,10 @@ function findAppPackageDirectories(): Map<string, string> {
 
 /** Joins hard-wrapped lines, so that the text fits a phone's width. */
 function reflowText(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^#+ /gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

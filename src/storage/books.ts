@@ -23,7 +23,9 @@ export async function loadBookRecords({ storage }: Account, bookId: string): Pro
 /** Affects this device only. Requires `loadBookRecords`. */
 export function discardBookRecords(account: Account, bookId: string): void {
   const { storage } = account;
-  for (const name of BOOK_COLLECTION_NAMES) storage[name].replica.deleteBookEntries(bookId);
+  storage.batchChanges(() => {
+    for (const name of BOOK_COLLECTION_NAMES) storage[name].replica.deleteBookEntries(bookId);
+  });
   storage.deviceValues.removeForBook(bookId);
   void setHasBookFile(account, bookId, false);
 }

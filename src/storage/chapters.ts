@@ -51,12 +51,14 @@ export async function updateChapters(
   const chapters = getChapters(account, bookId) ?? (await loadChapters(account, bookId));
   const selectedIndexes = new Set(indexes);
 
-  for (const chapter of chapters.filter(({ index }) => selectedIndexes.has(index))) {
-    const { isRead = chapter.isRead, kind = chapter.kind } = changes;
-    if (isRead === chapter.isRead && kind === chapter.kind) continue;
-    const readAt = isRead ? (chapter.readAt ?? services.clock.getTime()) : null;
-    const { id, index } = chapter;
-    void storage.chapterStates.put({ id, bookId, index, kind, isRead, readAt });
-  }
+  storage.batchChanges(() => {
+    for (const chapter of chapters.filter(({ index }) => selectedIndexes.has(index))) {
+      const { isRead = chapter.isRead, kind = chapter.kind } = changes;
+      if (isRead === chapter.isRead && kind === chapter.kind) continue;
+      const readAt = isRead ? (chapter.readAt ?? services.clock.getTime()) : null;
+      const { id, index } = chapter;
+      void storage.chapterStates.put({ id, bookId, index, kind, isRead, readAt });
+    }
+  });
   return storage.writeQueue.flush();
 }

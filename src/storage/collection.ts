@@ -5,6 +5,7 @@ import { getOwningBookId, type AnyRecord, type Tombstone } from '@contracts/coll
 
 import type { Clock } from '@/services/services';
 
+import type { ChangeNotifier } from './changeNotifier';
 import { createOutbox, type Outbox } from './outbox';
 import type { StoredEntry } from './pageFormat';
 import { createRecordTable, type TableContext, type TableLayout } from './recordTable';
@@ -46,7 +47,7 @@ export interface Replica {
   hasUnsyncedRecords: Outbox['hasUnsyncedRecords'];
 }
 
-export interface CollectionContext extends TableContext {
+export interface CollectionContext extends TableContext, Pick<ChangeNotifier, 'notifyChange'> {
   clock: Clock;
   isBookDeleted(bookId: string): boolean;
 }
@@ -56,7 +57,7 @@ export function createCollection<T extends AnyRecord>(
   layout: TableLayout,
   context: CollectionContext,
 ): Collection<T> {
-  const { clock, writeQueue, isBookDeleted } = context;
+  const { clock, writeQueue, isBookDeleted, notifyChange } = context;
   const store = createStore(() => ({ revision: 0 }));
   const table = createRecordTable(layout, context);
   const outbox = createOutbox(layout, table, context);
@@ -68,7 +69,7 @@ export function createCollection<T extends AnyRecord>(
   function invalidateReads({ bookId }: AnyRecord): void {
     allRecords = undefined;
     recordsByBookId.delete(bookId);
-    notifySubscribers();
+    notifyChange(notifySubscribers);
   }
 
   function listRecords(bookId?: string): T[] {

@@ -10,6 +10,7 @@ import {
 
 import type { Services } from '@/services/services';
 
+import { createChangeNotifier, type ChangeNotifier } from './changeNotifier';
 import { createCollection, type Collection, type CollectionContext } from './collection';
 import { SYNC_CURSOR } from './deviceSettings';
 import { loadDeviceValues, type DeviceValues } from './deviceValues';
@@ -36,7 +37,7 @@ const LAYOUTS: Record<CollectionName, Omit<TableLayout, 'name'>> = {
 
 type Collections = { [Name in CollectionName]: Collection<RecordOf<Name>> };
 
-export interface Storage extends Collections {
+export interface Storage extends Collections, Pick<ChangeNotifier, 'batchChanges'> {
   deviceValues: DeviceValues;
   writeQueue: WriteQueue;
   /** Whether the book was deleted and has not been imported again. */
@@ -50,8 +51,10 @@ export async function openStorage(
   const namespace = await openNamespace(keyValueStore, userId);
   const writeQueue = createWriteQueue(namespace);
   const deviceValues = await loadDeviceValues(namespace, writeQueue);
+  const { notifyChange, batchChanges } = createChangeNotifier();
 
   const context: CollectionContext = {
+    notifyChange,
     namespace,
     writeQueue,
     clock,
@@ -74,5 +77,11 @@ export async function openStorage(
   for (const name of COLLECTION_NAMES) {
     if (!LAYOUTS[name].isLoadedPerBook) await collections[name].replica.load();
   }
-  return { ...collections, deviceValues, writeQueue, isBookDeleted: context.isBookDeleted };
+  return {
+    ...collections,
+    deviceValues,
+    writeQueue,
+    batchChanges,
+    isBookDeleted: context.isBookDeleted,
+  };
 }

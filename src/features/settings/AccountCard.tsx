@@ -19,7 +19,7 @@ export function AccountCard() {
       <Gradient colors={[palette['accent-surface'], palette.surface]} direction="diagonal" />
       <View className="flex-row items-center gap-3.5">
         <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-accent">
-          <Text variant="title" allowFontScaling={false} className="uppercase text-on-accent">
+          <Text allowFontScaling={false} className="font-bold text-2xl uppercase text-on-accent">
             {initial}
           </Text>
         </View>

@@ -14,7 +14,7 @@ const CONFIRMATION = {
   icon: Trash2,
   title: 'Delete all your data?',
   message:
-    "This deletes your account, with its books, highlights, notes, summaries and reading history, from this phone and from the server. You'll be signed out. It can't be undone.",
+    "Your account, books, notes and reading history will be erased from this phone and the server. This can't be undone.",
 };
 
 const FAILURE = {

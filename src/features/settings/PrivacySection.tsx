@@ -14,11 +14,15 @@ import { useDeviceValue } from '@/storage/hooks';
 import { SettingsSection } from './SettingsSection';
 
 /** Indented to align with the title of the row above it. */
-function Explanation({ children }: { children: string }) {
+function Explanation({ statements }: { statements: [lead: string, rest: string][] }) {
   return (
-    <Text variant="secondary" className="-mt-2.5 pb-3.5 pl-[34px]">
-      {children}
-    </Text>
+    <View className="-mt-2 gap-2 pb-3.5 pl-[34px]">
+      {statements.map(([lead, rest]) => (
+        <Text key={lead} variant="secondary">
+          <Text className="font-medium text-sm">{lead}</Text> {rest}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -37,12 +41,14 @@ export function PrivacySection() {
   return (
     <>
       <SettingsSection title="Privacy">
-        <View>
-          <View className="min-h-14 flex-row items-center gap-3.5 py-3">
+        <View className="flex-row gap-3.5 py-3.5">
+          <View className="pt-0.5">
             <Icon icon={Smartphone} color="accent-text" />
-            <Text className="flex-1 font-medium">Your books stay on this phone</Text>
           </View>
-          <Explanation>Book files, covers and unsaved notes are never uploaded.</Explanation>
+          <View className="flex-1 gap-1">
+            <Text className="font-medium">Your books stay on this phone</Text>
+            <Text variant="secondary">Book files, covers and draft notes are never uploaded.</Text>
+          </View>
         </View>
         <View>
           <SwitchRow
@@ -52,10 +58,15 @@ export function PrivacySection() {
             isOn={isSyncEnabled}
             onChange={setIsSyncEnabled}
           />
-          <Explanation>
-            Uploads your name, book and chapter titles, progress, highlights, notes, reading time
-            and settings to your account. When off, it only tells the server about books you delete.
-          </Explanation>
+          <Explanation
+            statements={[
+              [
+                'When on,',
+                'your name, book and chapter titles, progress, highlights, notes, reading time and settings are saved to your account.',
+              ],
+              ['When off,', 'it sends nothing, except to delete a book or your data.'],
+            ]}
+          />
         </View>
         <View>
           <SwitchRow
@@ -65,9 +76,19 @@ export function PrivacySection() {
             isOn={isAiAllowed}
             onChange={handleAiChange}
           />
-          <Explanation>
-            {`Sends chapters you've read to ${aiProviderName} for summaries and insights. Your reading personality sends book titles and reading habits. When off, nothing is sent. Results are kept on the server, even with sync off, until you delete the book or your data.`}
-          </Explanation>
+          <Explanation
+            statements={[
+              [
+                'When on,',
+                `chapters you've read go to ${aiProviderName} for summaries and insights. Reading personality uploads book titles and reading habits.`,
+              ],
+              ['When off,', 'nothing goes to the AI.'],
+              [
+                'Results are kept on the server,',
+                'even with sync off, until you delete the book or your data.',
+              ],
+            ]}
+          />
         </View>
       </SettingsSection>
       {permissionSheet}

@@ -37,7 +37,7 @@ export function describeSyncStatus(facts: SyncFacts, now: number): SyncStatus {
   }
   if (facts.isSyncing) return { kind: 'syncing', title: 'Syncing…', detail: lastSync };
   if (facts.failureCount > 0) {
-    return { kind: 'failed', title: "Couldn't sync", detail: 'Changes are safe on this phone' };
+    return { kind: 'failed', title: "Couldn't sync", detail: 'Your changes are safe' };
   }
   if (facts.rejectedRecordCount > 0) {
     const title = `${formatCount(facts.rejectedRecordCount, 'change')} not synced`;

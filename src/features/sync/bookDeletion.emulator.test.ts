@@ -15,15 +15,11 @@ import {
 import { synchronize } from './synchronize';
 import {
   createUserWithDevices,
+  requestSummary,
   runDuringNextRequest,
   synchronizeInOrder,
   synchronizeWithLostResponse,
 } from './testing/testDevices';
-
-function requestSummary(device, bookId) {
-  const text = 'Emma walked to the village. She met Harriet there, and they talked all morning.';
-  return device.callFunction('summariseChapter', { bookId, chapterIndex: 0, uptoChapter: 0, text });
-}
 
 async function createDevicesWithFinishedBook() {
   const devices = await createUserWithDevices();

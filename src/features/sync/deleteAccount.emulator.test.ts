@@ -10,7 +10,7 @@ import { markUserDeleted } from '../../../functions/src/firestore/userTransactio
 import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecords';
 import { deleteAccount } from './deleteAccount';
 import { synchronize } from './synchronize';
-import { createUserWithDevices, runDuringNextRequest } from './testing/testDevices';
+import { createUserWithDevices, requestSummary, runDuringNextRequest } from './testing/testDevices';
 
 async function createUserWithData() {
   const devices = await createUserWithDevices();
@@ -19,9 +19,7 @@ async function createUserWithData() {
   await phone.services.bookStore.put(`${book.fileKey}/cover.png`, new Uint8Array(1));
   await phone.storage.annotations.put(createAnnotationFields(book.id));
   await synchronize(phone);
-  const text = 'Emma walked to the village. She met Harriet there, and they talked all morning.';
-  const request = { bookId: book.id, chapterIndex: 0, uptoChapter: 0, text };
-  await phone.callFunction('summariseChapter', request);
+  await requestSummary(phone, book.id);
   return { ...devices, book, userId: phone.user.id };
 }
 

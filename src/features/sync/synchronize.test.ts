@@ -67,6 +67,18 @@ it('stores the valid downloads of a page that holds an invalid one', async () =>
   expect(account.storage.annotations.getAll()).toEqual([highlight]);
 });
 
+it('notifies a subscriber once for a page of downloads', async () => {
+  const records = [1, 2, 3].map(() => ({ ...highlight, id: randomUUID() }));
+  const downloads = records.map((record) => ({ collection: 'annotations', record }));
+  const account = await openAccountWithServer({ downloads });
+  const onChange = jest.fn();
+  account.storage.annotations.store.subscribe(onChange);
+
+  await synchronize(account);
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
 it('keeps its cursor when the downloads cannot be written', async () => {
   const downloads = [{ collection: 'annotations', record: highlight }];
   const account = await openAccountWithServer({ downloads, cursor: { annotations: 7 } });

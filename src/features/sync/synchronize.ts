@@ -51,8 +51,9 @@ async function applyResponse(
       storage[collection].replica.setEntry({ record, isUnsynced: false });
     }
   });
-  if (!isOutdated) serverRecords.forEach((record) => applyServerRecord(account, record));
-  return !isOutdated;
+  if (isOutdated) return false;
+  storage.batchChanges(() => serverRecords.forEach((record) => applyServerRecord(account, record)));
+  return true;
 }
 
 /**

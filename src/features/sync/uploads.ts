@@ -46,10 +46,12 @@ export function lowerTimestamps(
   uploads: PendingUpload[],
   maxUpdatedAt: number,
 ): void {
-  for (const { collection, record: sentRecord } of uploads) {
-    const { replica } = storage[collection];
-    const record = replica.getEntry(sentRecord.id)?.record;
-    if (!record || record.updatedAt <= maxUpdatedAt) continue;
-    replica.setEntry({ record: { ...record, updatedAt: maxUpdatedAt }, isUnsynced: true });
-  }
+  storage.batchChanges(() => {
+    for (const { collection, record: sentRecord } of uploads) {
+      const { replica } = storage[collection];
+      const record = replica.getEntry(sentRecord.id)?.record;
+      if (!record || record.updatedAt <= maxUpdatedAt) continue;
+      replica.setEntry({ record: { ...record, updatedAt: maxUpdatedAt }, isUnsynced: true });
+    }
+  });
 }

@@ -29,8 +29,8 @@ const FORMAT_OPTIONS = [
 ] as const;
 
 const FORMAT_HINTS: Record<ExportFormat, string> = {
-  markdown: 'Easy to read, and opens in most notes apps.',
-  json: 'Every detail, for your own tools and backups.',
+  markdown: 'Opens in most notes apps.',
+  json: 'Every detail, for your own tools.',
 };
 
 function countAnnotations(groups: BookAnnotations[]): number {

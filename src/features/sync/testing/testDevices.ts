@@ -51,3 +51,8 @@ export async function synchronizeWithLostResponse(device) {
   runDuringNextRequest(device, () => Promise.reject(new Error('Response lost')));
   await expect(synchronize(device)).rejects.toThrow('Response lost');
 }
+
+export function requestSummary(device, bookId) {
+  const text = 'Emma walked to the village. She met Harriet there, and they talked all morning.';
+  return device.callFunction('summariseChapter', { bookId, chapterIndex: 0, uptoChapter: 0, text });
+}
