@@ -22,4 +22,19 @@ export const scenes: Scene[] = [
       await capture('not-found');
     },
   },
+  {
+    name: 'error',
+    async run(app, capture) {
+      // Expo covers a development build with its own report of the error.
+      await app.page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+      await app.page.evaluate(() => {
+        hitherto.services.clock.getTime = () => {
+          throw new Error('This scene breaks the clock.');
+        };
+      });
+      await app.navigate('/dashboard');
+      await app.page.getByText('Something went wrong').waitFor();
+      await capture('error');
+    },
+  },
 ];

@@ -12,7 +12,7 @@ export function NotFoundScreen() {
     <Screen>
       <EmptyState
         icon={Compass}
-        title="This page doesn't exist"
+        title="This page doesn’t exist"
         message="The link may be incomplete or out of date."
       >
         {user ? (

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import * as dashboardModule from '@/features/stats/dashboard/DashboardScreen';
 import { renderApp } from '@/testing/renderApp';
-
-import * as tabBarModule from './AppTabBar';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -35,13 +34,12 @@ test('an unknown link leads a signed-out reader to Sign-in', async () => {
   expect(screen).toHavePathname('/sign-in');
 });
 
-test('recovers from a rendering error with Try again', async () => {
+test('Try again returns to the Library from a screen that fails to render', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const failingTabBar = jest.spyOn(tabBarModule, 'AppTabBar').mockImplementation(() => {
+  jest.spyOn(dashboardModule, 'DashboardScreen').mockImplementation(() => {
     throw new Error('Rendering failed.');
   });
-  await renderApp();
-  failingTabBar.mockRestore();
+  await renderApp({ url: '/dashboard' });
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 

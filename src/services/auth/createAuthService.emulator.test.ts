@@ -83,11 +83,16 @@ test('keeps the session when the app starts offline with an expired token', asyn
 
 test('reports the last user while the connection is stalled', async () => {
   const { storage, user } = await signInNewUser();
-  jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+  let dropConnection;
+  const stalledResponse = new Promise((_resolve, reject) => (dropConnection = reject));
+  jest.spyOn(globalThis, 'fetch').mockReturnValue(stalledResponse);
 
   const service = await startService(storage);
 
   expect(await service.getUser()).toEqual(user);
+  // Ends Firebase's request, whose timeout would keep the process alive.
+  dropConnection(new TypeError('Network request failed'));
+  await service.waitForFirebase();
 });
 
 test('stays signed out after sign-out and a restart', async () => {
