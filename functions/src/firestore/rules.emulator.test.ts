@@ -7,28 +7,14 @@ import {
 } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
+import { COLLECTION_NAMES } from '@contracts/collections';
+
 import { database } from './database';
 import { markUserDeleted } from './userTransaction';
 
 const PROFILE = { providerSub: 'sub', displayName: 'Ada', dailyGoalMin: 10, timezone: 'UTC' };
-const SYNCED_COLLECTIONS = [
-  'books',
-  'outlines',
-  'chapterStates',
-  'positions',
-  'annotations',
-  'sessions',
-  'readerPrefs',
-];
-const SERVER_COLLECTIONS = [
-  'summaries',
-  'summaryBlocks',
-  'insights',
-  'personality',
-  'usage',
-  'aiLeases',
-  'aiDeletions',
-];
+const SYNCED_COLLECTIONS = COLLECTION_NAMES.filter((name) => name !== 'users');
+const SERVER_COLLECTIONS = ['summaryBlocks', 'usage', 'aiLeases', 'aiDeletions', 'sync'];
 
 const ownerId = randomUUID();
 const profilePath = `users/${ownerId}`;

@@ -1,6 +1,6 @@
 import { findCapitalisedPhrases, findCasedWords } from './findCapitalisedPhrases';
 import { normaliseText } from './normaliseText';
-import { areInflections, areNameVariants } from './wordVariants';
+import { areVariants } from './wordVariants';
 
 /** An article that Arabic or Hebrew joins to a name, or a Japanese or Korean honorific. */
 const UNCASED_AFFIX = /^(?:ال|ה)(?=.{3})|(?<=.)(?:さん|さま|くん|ちゃん|先生|[様君氏씨님])$/u;
@@ -37,17 +37,16 @@ export function createSourceIndex(inputText: string, language: string) {
   return {
     hasName(word: string): boolean {
       const name = normaliseText(word);
-      return [...capitalisedWords].some(
-        (candidate) => candidate === name || areNameVariants(name, candidate, language),
-      );
+      if (capitalisedWords.has(name)) return true;
+      return [...capitalisedWords].some((candidate) => areVariants(name, candidate, language));
     },
     /** A model can capitalise what the text does not: "the Creature", "the Guards". */
     hasWord(word: string): boolean {
       return words.has(normaliseText(word));
     },
-    hasInflectedWord(word: string): boolean {
+    hasWordVariant(word: string): boolean {
       const normalised = normaliseText(word);
-      return [...words].some((candidate) => areInflections(normalised, candidate, language));
+      return [...words].some((candidate) => areVariants(normalised, candidate, language));
     },
     hasUncasedName(word: string): boolean {
       const name = normaliseText(word.replace(UNCASED_AFFIX, ''));

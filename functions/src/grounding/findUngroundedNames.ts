@@ -5,6 +5,7 @@ import {
   isCapitalisedVocabulary,
   isDescriptiveWord,
   isNumeralOrInitial,
+  isTitleBeforeParticle,
   startsWithOrdinaryWord,
 } from './ordinaryWords';
 import { isTitle } from './titles';
@@ -23,11 +24,13 @@ const UNCASED_WORD = /\p{Lo}[\p{Lo}\p{Lm}\p{M}]*/gu;
 
 /** The words of each name in `summary` that has capital letters, declared or not. */
 function findProseNames(summary: string, dictionary: Dictionary | null): string[][] {
-  return findCapitalisedPhrases(summary).map((phrase) =>
-    phrase.words
-      .slice(startsWithOrdinaryWord(phrase, dictionary) ? 1 : 0)
-      .filter((word) => !isCapitalisedVocabulary(word, dictionary)),
-  );
+  return findCapitalisedPhrases(summary)
+    .filter((phrase) => !isTitleBeforeParticle(phrase))
+    .map((phrase) =>
+      phrase.words
+        .slice(startsWithOrdinaryWord(phrase, dictionary) ? 1 : 0)
+        .filter((word) => !isCapitalisedVocabulary(word, dictionary)),
+    );
 }
 
 function findMissingWords(
@@ -44,7 +47,7 @@ function findMissingWords(
   return identifyingWords.filter((word) => {
     if (source.hasWord(word) || source.hasName(word)) return false;
     if (!isDescriptiveWord(word, dictionary)) return true;
-    return !namesKnownSubject && !source.hasInflectedWord(word);
+    return !namesKnownSubject && !source.hasWordVariant(word);
   });
 }
 

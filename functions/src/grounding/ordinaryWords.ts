@@ -1,5 +1,6 @@
 import type { Dictionary } from './dictionary';
 import type { Phrase } from './findCapitalisedPhrases';
+import { isTitle } from './titles';
 
 /** Words that English capitalises although they name nothing in a book. */
 const ENGLISH_CAPITALISED_WORDS = new Set(
@@ -8,6 +9,12 @@ const ENGLISH_CAPITALISED_WORDS = new Set(
   African American Arab Catholic Dutch European French German Greek Latin Muslim Protestant Roman
   Stoic Swiss Welsh Eastern Western Bible God Heaven
   Author Book Chapter Epilogue Letter Narrator Part Prologue`.split(/\s+/),
+);
+/** The dictionary also lists most of these as surnames. */
+const GENERIC_PLACE_WORDS = new Set(
+  'Abbey Bay Castle Hall Hill House Island Lake Lane Lodge Mount Park River Road Square Street'.split(
+    ' ',
+  ),
 );
 const ENGLISH_PROPER_ADJECTIVE = /(?:ish|ese|is[mt]|onic)s?$/;
 const ROMAN_NUMERAL = /^[IVXLC]+$/;
@@ -40,11 +47,10 @@ export function startsWithOrdinaryWord(phrase: Phrase, dictionary: Dictionary | 
   return dictionary.isCommonWord(firstWord) && !isNameAsSubject;
 }
 
-const GENERIC_PLACE_WORDS = new Set(
-  'Abbey Bay Castle Hall Hill House Island Lake Lane Lodge Mount Park River Road Square Street'.split(
-    ' ',
-  ),
-);
+/** The title in "Madame de Valmont" is a phrase of its own, but names nobody. */
+export function isTitleBeforeParticle({ words, followingText }: Phrase): boolean {
+  return words.every(isTitle) && /^ (?:d['’]|(?:d[aeiou]|v[ao]n) )/.test(followingText);
+}
 
 /** A word such as "Fortress" or "Hall", which only describes the name beside it. */
 export function isDescriptiveWord(word: string, dictionary: Dictionary | null): boolean {

@@ -1,0 +1,227 @@
+import { storySoFarSchema } from '@contracts/summary';
+
+import { fakeLlm } from '../../testing/emulators';
+import { createTestBook, getErrorCode } from '../../testing/testBook';
+import { deleteBookAiResults } from '../ai/deleteBookAiResults';
+
+let book;
+
+beforeEach(async () => {
+  book = await createTestBook();
+});
+
+async function getStory(chapterSummaries, fields?) {
+  return (await book.requestStory(chapterSummaries, fields)).body.summary;
+}
+
+async function countCallsDuring(action) {
+  const previousCount = await book.countLlmCalls();
+  await action();
+  return (await book.countLlmCalls()) - previousCount;
+}
+
+async function getLongestPromptLength() {
+  return Math.max(...(await book.getLlmRequests()).map(({ prompt }) => prompt.length));
+}
+
+describe('Story so far', () => {
+  it('has three parts and states its coverage', async () => {
+    const story = storySoFarSchema.parse(await getStory(book.createSummaries(2)));
+
+    expect(story).toMatchObject({
+      uptoChapter: 1,
+      parts: {
+        story: { heading: 'Story so far' },
+        whereYouLeftOff: { heading: 'Where you left off' },
+        openThreads: { heading: 'Open threads' },
+      },
+      coverage: [
+        { chapterIndex: 0, summaryCreatedAt: 1 },
+        { chapterIndex: 1, summaryCreatedAt: 1 },
+      ],
+    });
+  });
+
+  it('rejects a chapterIndex above uptoChapter', async () => {
+    const response = await book.requestStory(book.createSummaries(3), { uptoChapter: 1 });
+
+    expect(getErrorCode(response)).toBe('beyondUptoChapter');
+    expect(await book.countLlmCalls()).toBe(0);
+  });
+
+  it('sends summaries in reading order and marks skipped chapters', async () => {
+    const [first, second, , fourth] = book.createSummaries(4);
+
+    await getStory([fourth, first, second]);
+
+    const [{ data }] = await book.getLlmRequests();
+    expect(data).toMatch(/sentinel0x.*sentinel1x.*<gap\/>\n<latest_chapter>.*sentinel3x/s);
+  });
+
+  it('sends and returns nothing from chapters that were marked unread', async () => {
+    await getStory(book.createSummaries(30));
+    const previousCount = await book.countLlmCalls();
+
+    const story = await getStory(book.createSummaries(10));
+
+    const newRequests = (await book.getLlmRequests()).slice(previousCount);
+    expect(JSON.stringify([story, newRequests])).not.toMatch(/sentinel\d\dx/);
+  });
+
+  it('refreshes after a chapter summary changes', async () => {
+    const [first, second] = book.createSummaries(2);
+    await getStory([first, second]);
+
+    const story = await getStory([first, { ...second, body: book.createText(77), createdAt: 2 }]);
+
+    expect(story.parts.whereYouLeftOff.body).toContain('sentinel77x');
+  });
+
+  it('updates only its coverage when a new version has the same text', async () => {
+    const [summary] = book.createSummaries(1);
+    await getStory([summary]);
+
+    const story = await getStory([{ ...summary, createdAt: 2 }]);
+
+    expect(story.coverage).toEqual([{ chapterIndex: 0, summaryCreatedAt: 2 }]);
+    expect(await book.countLlmCalls()).toBe(1);
+  });
+
+  it('takes one set of LLM calls for a double tap', async () => {
+    await book.setLlmRule({ delayMs: 300 });
+    const summaries = book.createSummaries(25);
+
+    await Promise.all([getStory(summaries), getStory(summaries)]);
+
+    expect(await book.countLlmCalls()).toBe(2);
+  });
+
+  it.each([
+    ['accepts 449 words', 449, undefined],
+    ['rejects 450 words', 450, 'generationFailed'],
+  ])('%s', async (_, wordCount, code) => {
+    const part = { heading: 'Story', body: 'again' };
+    const story = { heading: 'Story', body: 'again '.repeat(wordCount - 5) };
+    await book.setLlmRule({ overrides: { story, whereYouLeftOff: part, openThreads: part } });
+
+    expect(getErrorCode(await book.requestStory(book.createSummaries(2)))).toBe(code);
+  });
+
+  it.each([
+    ['its own text', 2],
+    ['a block', 25],
+  ])('stores nothing when %s has an ungrounded name', async (_, chapterCount) => {
+    await book.setLlmRule({ mode: 'insertName' });
+
+    const response = await book.requestStory(book.createSummaries(chapterCount));
+
+    expect(getErrorCode(response)).toBe('generationFailed');
+    expect(await book.user.getDocuments('summaries')).toEqual([]);
+    expect(await book.user.getDocuments('summaryBlocks')).toEqual([]);
+  });
+
+  it("does not return another user's result for the same bookId", async () => {
+    const summaries = book.createSummaries(25);
+    await getStory(summaries);
+    const other = await createTestBook();
+
+    const callCount = await countCallsDuring(() =>
+      other.requestStory(summaries, { bookId: book.bookId }),
+    );
+
+    expect(callCount).toBe(2);
+  });
+
+  it('is deleted with its book, blocks included', async () => {
+    await getStory(book.createSummaries(25));
+
+    await deleteBookAiResults(book.user.id, book.bookId);
+
+    expect(await book.user.getDocuments('summaries')).toEqual([]);
+    expect(await book.user.getDocuments('summaryBlocks')).toEqual([]);
+  });
+});
+
+describe('regeneration', () => {
+  async function regenerate(chapterCount) {
+    const summaries = book.createSummaries(chapterCount);
+    const { createdAt } = await getStory(summaries);
+    return book.requestStory(summaries, { replacesCreatedAt: createdAt });
+  }
+
+  it('reuses the blocks and never sends the previous Story so far', async () => {
+    await regenerate(25);
+
+    const [, first, second, ...others] = await book.getLlmRequests();
+    expect([second.data, others]).toEqual([first.data, []]);
+  });
+
+  it('has its own limit of 3, which reading on does not reset', async () => {
+    for (const chapterCount of [1, 2, 3]) await regenerate(chapterCount);
+
+    expect(getErrorCode(await regenerate(4))).toBe('regenerationLimitReached');
+  });
+});
+
+describe('a 365-chapter book', () => {
+  function readChapter(chapterIndex) {
+    return countCallsDuring(async () => {
+      const summary = (await book.summariseChapter(chapterIndex)).body.summary;
+      await getStory([...book.createSummaries(chapterIndex), summary]);
+    });
+  }
+
+  it('makes 0 calls when it is reopened', async () => {
+    await getStory(book.createSummaries(365));
+
+    expect(await countCallsDuring(() => getStory(book.createSummaries(365)))).toBe(0);
+  });
+
+  it('makes 2 calls for one more chapter', async () => {
+    await getStory(book.createSummaries(363));
+
+    expect(await readChapter(363)).toBe(2);
+  });
+
+  it('makes 3 calls when a block completes', async () => {
+    await getStory(book.createSummaries(364));
+
+    expect(await readChapter(364)).toBe(3);
+  });
+
+  it('has no prompt above 40,000 characters, with the longest blocks and a correction', async () => {
+    const overrides = { summary: 'again '.repeat(366), briefSummary: 'again '.repeat(93) };
+    await book.setLlmRule({ overrides });
+    await fakeLlm.setRule({
+      match: `sentinel363x ${book.marker}`,
+      mode: 'insertName',
+      requestCount: 1,
+    });
+
+    expect((await book.requestStory(book.createSummaries(364))).status).toBe(200);
+    expect(await book.countLlmCalls()).toBe(17 + 2);
+    expect(await getLongestPromptLength()).toBeLessThanOrEqual(40_000);
+  });
+
+  it('merges its blocks concurrently', async () => {
+    await book.setLlmRule({ isHeld: true });
+    const response = book.requestStory(book.createSummaries(365));
+
+    await fakeLlm.waitForRequests(book.marker, 18);
+    await book.removeLlmRule();
+
+    expect((await response).status).toBe(200);
+  });
+
+  it('repeats only the failed block on a retry', async () => {
+    await book.setLlmRule({ mode: 'refusal', requestCount: 1 });
+    await book.requestStory(book.createSummaries(365));
+
+    expect(await countCallsDuring(() => getStory(book.createSummaries(365)))).toBe(2);
+  });
+});
+
+it('keeps every prompt of a 1,000-chapter book within 40,000 characters', async () => {
+  expect((await book.requestStory(book.createSummaries(1_000))).status).toBe(200);
+  expect(await getLongestPromptLength()).toBeLessThanOrEqual(40_000);
+});
