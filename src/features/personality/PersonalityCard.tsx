@@ -23,7 +23,7 @@ interface PersonalityCardProps {
 export function PersonalityCard({ personality, width, ref }: PersonalityCardProps) {
   const { name, Artwork, background, accent } = PERSONALITY_TYPES[personality.type];
   const unit = width / ARTWORK_SIZE.width;
-  const height = (width * SHARE_IMAGE_SIZE.height) / SHARE_IMAGE_SIZE.width;
+  const height = Math.round((width * SHARE_IMAGE_SIZE.height) / SHARE_IMAGE_SIZE.width);
   const getTextProps = (fontSize: number, lineHeight: number, color = '#ffffff') => ({
     allowFontScaling: false,
     style: { fontSize: fontSize * unit, lineHeight: lineHeight * unit, color },
@@ -33,7 +33,7 @@ export function PersonalityCard({ personality, width, ref }: PersonalityCardProp
     <View className="self-center overflow-hidden rounded-sheet">
       <View
         ref={ref}
-        testID="personality-card"
+
         collapsable={false}
         style={{ width, height, backgroundColor: background, padding: 28 * unit }}
       >

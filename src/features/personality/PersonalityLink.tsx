@@ -36,12 +36,12 @@ export function PersonalityLink() {
       onPress={() => router.push('/personality')}
       className="active:opacity-70"
     >
-      <Card className="flex-row items-center gap-3 border-ai/20 p-3">
+      <Card className="flex-row items-center gap-2.5 border-ai/20 p-3">
         <Gradient colors={[palette['ai-surface'], palette.surface]} direction="horizontal" />
         {personality ? (
-          <ArtworkThumbnail type={personality.type} size={52} />
+          <ArtworkThumbnail type={personality.type} size={44} />
         ) : (
-          <View className="rounded-button bg-ai/15 p-4">
+          <View className="rounded-xl bg-ai/15 p-3">
             <Icon icon={isLocked ? Lock : Sparkles} color="ai" />
           </View>
         )}

@@ -71,7 +71,7 @@ it('sends titles only after the reader allows AI', async () => {
 it('says why the reader got the type', async () => {
   await renderPersonality();
   expect(
-    await screen.findByText('72% of your reading began between 9 pm and 5 am.'),
+    await screen.findByText('72% of your reading began between 9pm and 5am.'),
   ).toBeOnTheScreen();
 });
 

@@ -55,7 +55,7 @@ export function PersonalityScreen() {
       <Banner
         icon={isAiAllowed ? CircleAlert : Sparkles}
         color={isAiAllowed ? 'danger' : 'ai'}
-        message={isAiAllowed ? 'Couldn’t update it.' : 'A new week, a fresh look.'}
+        message={isAiAllowed ? 'Couldn’t update it.' : 'Time for a weekly update.'}
       >
         <Button
           label={isAiAllowed ? 'Try again' : 'Update'}

@@ -42,8 +42,9 @@ export function ReasonsCard({ personality }: { personality: Personality }) {
         </View>
       ))}
       <Text variant="caption" className="border-t border-border pt-3">
-        AI only guesses genres from your book titles; the rest is counted from your reading. It can
-        change once a week, next from {refreshDate}. The shared card shows none of your books.
+        Genres are an AI’s guess from your book titles, and moods come from your chapter summaries.
+        Your type can change once a week, next from {refreshDate}. The shared card shows none of
+        your books.
       </Text>
     </Card>
   );

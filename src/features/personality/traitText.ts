@@ -69,9 +69,9 @@ function explainTaste(trait: TasteTrait, { genreCounts, toneCounts }: Personalit
 export function explainTrait(trait: Trait, evidence: PersonalityEvidence): string {
   switch (trait) {
     case 'nightOwl':
-      return `${Math.round(evidence.nightPercent)}% of your reading began between 9 pm and 5 am.`;
+      return `${Math.round(evidence.nightPercent)}% of your reading began between 9pm and 5am.`;
     case 'earlyBird':
-      return `${Math.round(evidence.morningPercent)}% of your reading began between 5 am and 10 am.`;
+      return `${Math.round(evidence.morningPercent)}% of your reading began between 5am and 10am.`;
     case 'wideRanging':
       return `Your recent books span ${formatCount(Object.keys(evidence.genreCounts).length, 'genre')}.`;
     case 'swift':

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
@@ -19,6 +19,9 @@ import {
   type ReadingDay,
 } from '../readingDays';
 import type { Streak } from '../streak';
+
+/** Below this screen width, a smaller ring leaves the text beside it on single lines. */
+const COMPACT_WIDTH = 360;
 
 interface StreakCardProps {
   streak: Streak;
@@ -45,7 +48,7 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
 
   return (
     <Card className="gap-1">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <View
             accessible
@@ -79,9 +82,10 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
 
 function GoalRing({ day, dailyGoalMin }: { day: ReadingDay; dailyGoalMin: number }) {
   const minutes = countWholeMinutes(day.seconds);
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <ProgressRing
-      size={88}
+      size={isCompact ? 76 : 88}
       fraction={day.isGoalMet ? 1 : day.seconds / (dailyGoalMin * 60)}
       label={`Today’s goal: ${minutes} of ${dailyGoalMin} minutes`}
     >
