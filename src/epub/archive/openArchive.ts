@@ -10,13 +10,16 @@ export interface Archive {
   getByteCount(path: string): number | null;
   /** Resolves with null when no entry matches `path`. */
   readEntry(path: string, slicer: TimeSlicer): Promise<Uint8Array | null>;
+  /** Also resolves with null when the entry is damaged: a book is readable without an image. */
+  readOptionalEntry(path: string, slicer: TimeSlicer): Promise<Uint8Array | null>;
 }
 
 export async function openArchive(bytes: Uint8Array): Promise<Archive> {
   const entries = await loadEntries(bytes);
+  // jszip reads sizes as signed integers, so one of 2 GB or more is negative.
   assertWithinLimit(
     'uncompressedByteCount',
-    entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0),
+    entries.reduce((sum, entry) => sum + (entry.uncompressedSize >>> 0), 0),
   );
 
   const entriesByPath = new Map(entries.map((entry) => [entry.name, entry]));
@@ -24,12 +27,15 @@ export async function openArchive(bytes: Uint8Array): Promise<Archive> {
   const findEntry = (path: string) =>
     entriesByPath.get(path) ?? entriesByFoldedPath.get(foldPath(path));
 
+  const readEntry: Archive['readEntry'] = async (path, slicer) => {
+    const entry = findEntry(path);
+    return entry ? inflateEntry(entry, slicer) : null;
+  };
+
   return {
     getByteCount: (path) => findEntry(path)?.uncompressedSize ?? null,
-    async readEntry(path, slicer) {
-      const entry = findEntry(path);
-      return entry ? inflateEntry(entry, slicer) : null;
-    },
+    readEntry,
+    readOptionalEntry: (path, slicer) => readEntry(path, slicer).catch(() => null),
   };
 }
 
@@ -47,7 +53,7 @@ async function loadEntries(bytes: Uint8Array): Promise<ZipEntry[]> {
 
 function inflateEntry(entry: ZipEntry, slicer: TimeSlicer): Promise<Uint8Array> {
   assertWithinLimit('entryByteCount', entry.uncompressedSize);
-  const bytes = new Uint8Array(Math.max(entry.uncompressedSize, 0));
+  const bytes = new Uint8Array(entry.uncompressedSize);
   let byteCount = 0;
 
   return new Promise((resolve, reject) => {

@@ -135,14 +135,17 @@ function findBodyStart(
   let bodyStart = 0;
   for (const index of opening) {
     const segment = segments[index] as Segment;
+    if (index === firstChapterIndex) break;
+    // A page that shows no sign of its own is front matter when it is short and front matter follows.
     const skippedWordCount = book.countWords({
       start: segments[bodyStart]?.start ?? 0,
       end: segment.start,
     });
-    if (index === firstChapterIndex || skippedWordCount >= SHORT_PAGE_WORD_COUNT) break;
     const isFrontMatter =
-      isMatter(declaredKinds[index]) ||
-      (index === bodyStart && !isChapter(index) && resemblesMatter(book, segment, evidence.title));
+      index === bodyStart
+        ? isMatter(declaredKinds[index]) ||
+          (!isChapter(index) && resemblesMatter(book, segment, evidence.title))
+        : declaredKinds[index] === 'frontMatter' && skippedWordCount < SHORT_PAGE_WORD_COUNT;
     if (isFrontMatter) bodyStart = index + 1;
   }
   return bodyStart;
@@ -175,7 +178,7 @@ function listEdgeIndexes(
 ): number[] {
   const maxWordCount = Math.max(
     book.countWords(book.wholeRange) * MAX_INFERRED_MATTER_SHARE,
-    MIN_CHAPTER_WORD_COUNT * 2,
+    MIN_CHAPTER_WORD_COUNT,
   );
   let wordCount = 0;
   const lastPosition = indexes.findIndex((index) => {

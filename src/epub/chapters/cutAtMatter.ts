@@ -30,7 +30,10 @@ export async function cutAtMatter(
     const region = getRegion(index);
     const headings = region === 'middle' ? [] : await findHeadings(book, segment, slicer);
     const headingsByStart = new Map(headings.map((heading) => [heading.start, heading]));
-    let piece = { ...segment };
+    const openingHeading = segment.label === '' ? headingsByStart.get(segment.start) : undefined;
+    let piece = openingHeading?.labelType
+      ? { ...segment, label: openingHeading.label, labelType: openingHeading.labelType }
+      : { ...segment };
     pieces.push(piece);
     for (let start = segment.start + 1; start < segment.end; start++) {
       const isDocumentStart = book.isDocumentStart(start);

@@ -2,7 +2,7 @@ import { formatReference } from '../archive/paths';
 import type { NavigationEntry } from '../publication/readNavigation';
 import type { BookText, LineRange } from './BookText';
 import { readHeading } from './findHeadings';
-import { classifyLabel, type LabelType } from './labels';
+import { classifyLabel, isMatter, type LabelType } from './labels';
 
 /** The start of a section, from the table of contents, a heading or a spine item. */
 export interface SectionStart {
@@ -37,9 +37,27 @@ export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): T
     if (start === null || start === undefined) continue;
     const cleanLabel = removeCaption(book, start, label).slice(0, MAX_LABEL_LENGTH);
     const href = target ? formatReference(target) : (next?.href ?? '');
-    starts.push({ start, depth, href, label: cleanLabel, labelType: classifyLabel(cleanLabel) });
+    const labelType = classifyLabel(cleanLabel);
+    starts.push({
+      start: labelType === 'chapter' ? skipLeadingMatter(book, start) : start,
+      depth,
+      href,
+      label: cleanLabel,
+      labelType,
+    });
   }
   return starts.reverse().sort((first, second) => first.start - second.start);
+}
+
+/** A chapter's entry can point to the start of a file that opens with a preface. */
+function skipLeadingMatter(book: BookText, start: number): number {
+  const { division, spineIndex } = book.getLine(start);
+  if (!book.isDocumentStart(start)) return start;
+  if (!isMatter(division?.kind) && !isMatter(readHeading(book, start)?.labelType)) return start;
+  for (let lineIndex = start; book.lines[lineIndex]?.spineIndex === spineIndex; lineIndex++) {
+    if (readHeading(book, lineIndex)?.labelType === 'chapter') return lineIndex;
+  }
+  return start;
 }
 
 /** A generated table of contents copies a heading's text, with the caption of its illustration. */

@@ -4,7 +4,7 @@ import { decodeText } from '../archive/decodeText';
 import { detectImageFormat, encodeDataUri, SVG_MEDIA_TYPE } from '../archive/images';
 import { type Archive, openArchive } from '../archive/openArchive';
 import { resolveReference } from '../archive/paths';
-import { EpubError } from '../EpubError';
+
 import { memoize } from '../memoize';
 import { ARCHIVE_FILE_NAME, type ReadFile } from '../storedBook';
 import { TimeSlicer } from '../TimeSlicer';
@@ -19,14 +19,7 @@ export function createImageLoader(readFile: ReadFile): OpenedBook['loadImage'] {
   const slicer = new TimeSlicer();
   return async (imagePath) => {
     if (imagePath.startsWith('data:image/')) return imagePath;
-    const archive = await loadArchive();
-    try {
-      return await readDataUri(archive, imagePath, slicer, { embedsLinkedImages: true });
-    } catch (error) {
-      // Import does not inflate images, so a damaged one is first noticed here.
-      if (error instanceof EpubError) return null;
-      throw error;
-    }
+    return readDataUri(await loadArchive(), imagePath, slicer, { embedsLinkedImages: true });
   };
 }
 
@@ -36,7 +29,7 @@ async function readDataUri(
   slicer: TimeSlicer,
   { embedsLinkedImages }: { embedsLinkedImages: boolean },
 ): Promise<string | null> {
-  const bytes = await archive.readEntry(path, slicer);
+  const bytes = await archive.readOptionalEntry(path, slicer);
   const mediaType = bytes && detectImageFormat(bytes)?.mediaType;
   if (!mediaType) return null;
   if (mediaType !== SVG_MEDIA_TYPE || !embedsLinkedImages)

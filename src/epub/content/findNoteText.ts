@@ -6,6 +6,7 @@ import type { RenderedChapter, Run } from './renderChapter';
 
 const MAX_NOTE_LENGTH = 10_000;
 const NOTE_CONTAINERS = createNameSet('aside li dd');
+const LINE_CONTAINERS = createNameSet('body div section');
 const BACKLINK_TEXT_PATTERN =
   /^\s*(?:[↩↑↵⤴^][\ufe0e\ufe0f]?|\(?(?:back|return)(?: to text)?\)?)\s*$/i;
 
@@ -22,7 +23,12 @@ export function findNoteText(
     findClosest(parent, isNote) ?? (isNoteReference ? findUnmarkedNote(parent, id) : null);
   if (!note) return null;
 
-  const runs = chapter.runs.filter(
+  // An anchor directly in a container marks one of its lines, each of which is a note.
+  const isOneLine = !isNote(note) && note.attributes.id !== id && LINE_CONTAINERS.has(note.name);
+  const candidateRuns = isOneLine
+    ? chapter.runs.filter((run) => run.lineIndex === firstRun.lineIndex)
+    : chapter.runs;
+  const runs = candidateRuns.filter(
     ({ node, role }) =>
       role !== 'rubyText' &&
       findClosest(node.parent, (element) => element === note || isBacklink(element)) === note,

@@ -68,6 +68,7 @@ export class MarkupParser implements TokenizerCallbacks {
   private readonly source: string;
   private readonly baseOffset: number;
   private readonly handler: MarkupHandler;
+  private readonly hasUnclosedTitle: boolean;
   private writtenLength = 0;
   private isInProlog: boolean;
   private tagName = '';
@@ -84,6 +85,8 @@ export class MarkupParser implements TokenizerCallbacks {
   constructor(source: string, handler: MarkupHandler, checkpoint = DOCUMENT_START) {
     this.source = source;
     this.handler = handler;
+    this.hasUnclosedTitle =
+      source.slice(0, WRITE_LENGTH).includes('<title>') && !source.includes('</title');
     this.baseOffset = checkpoint.sourceOffset;
     this.isInProlog = checkpoint === DOCUMENT_START;
     const openElements: MarkupElement[] = [];
@@ -161,6 +164,11 @@ export class MarkupParser implements TokenizerCallbacks {
     let element: MarkupElement | null = this.currentElement;
     while (element && element.name !== name) element = element.parent;
     if (element) this.closeElementsThrough(element);
+  }
+
+  /** In a foreign context the tokenizer reads no element as raw text, which would run to the end. */
+  isInForeignContext(): boolean {
+    return this.hasUnclosedTitle;
   }
 
   // Entities are decoded per text node, and the remaining tokens are not content.

@@ -36,7 +36,9 @@ export async function createBookFiles(
     for (const { href, css } of stylesheets) {
       const stylesheetPath = href && resolveReference(href, path)?.path;
       const index = stylesheetPath
-        ? await addStylesheet(stylesheetPath, () => archive.readEntry(stylesheetPath, slicer))
+        ? await addStylesheet(stylesheetPath, () =>
+            archive.readOptionalEntry(stylesheetPath, slicer),
+          )
         : await addStylesheet(css, async () => utf8fromStringLoose(css));
       stylesheetIndexes.push(index);
     }

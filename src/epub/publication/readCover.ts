@@ -35,7 +35,7 @@ export async function readCover(
     const path = resolveReference(url, basePath)?.path ?? '';
     const bytes = url.startsWith('data:')
       ? await decodeDataUri(url, slicer)
-      : await archive.readEntry(path, slicer);
+      : await archive.readOptionalEntry(path, slicer);
     if (!bytes) return null;
 
     const format = detectImageFormat(bytes);

@@ -1,0 +1,231 @@
+import { importEpub } from '../testing/importEpub';
+import {
+  buildParagraph,
+  buildSection,
+  describeOneFile,
+  linkToSection,
+  listTitles,
+} from '../testing/outlineHelpers';
+
+const OVERSIZED_WORD_COUNT = 7_000;
+
+describe('with a table of contents', () => {
+  it('cuts a whole book in one HTML file at its anchors', async () => {
+    const labels = ['Arrival', 'The Storm', 'Departure'];
+    const toc = labels.map((label) => linkToSection(label));
+
+    expect(
+      await listTitles({ ...describeOneFile(...labels.map((label) => buildSection(label))), toc }),
+    ).toEqual(labels);
+  });
+
+  it('joins a chapter that is spread over several files', async () => {
+    const { epub } = await importEpub({
+      documents: [
+        { href: 'a.xhtml', body: buildSection('Arrival') },
+        { href: 'b.xhtml', body: buildParagraph() },
+        { href: 'c.xhtml', body: buildParagraph() + buildSection('Departure') },
+      ],
+      toc: [linkToSection('Arrival', 'a.xhtml'), linkToSection('Departure', 'c.xhtml')],
+    });
+
+    expect(epub.chapters.map((chapter) => chapter.wordCount)).toEqual([181, 61]);
+  });
+
+  it('gives an empty anchor at the end of a file to the next chapter', async () => {
+    const { epub } = await importEpub({
+      documents: [
+        { href: 'a.xhtml', body: `${buildSection('Arrival')}<a id="Departure"/>` },
+        { href: 'b.xhtml', body: buildParagraph() },
+      ],
+      toc: [linkToSection('Arrival', 'a.xhtml'), linkToSection('Departure', 'a.xhtml')],
+    });
+
+    expect(epub.chapters[1].start).toEqual({ spineIndex: 1, sourceOffset: 0 });
+  });
+
+  it('orders chapters by the spine when the entries are out of order', async () => {
+    const book = describeOneFile(buildSection('Arrival'), buildSection('Departure'));
+    const toc = [linkToSection('Departure'), linkToSection('Arrival')];
+
+    expect(await listTitles({ ...book, toc })).toEqual(['Arrival', 'Departure']);
+  });
+
+  it('reads an EPUB 2 NCX', async () => {
+    const chapters = [{ title: 'Arrival' }, { title: 'Departure' }];
+
+    expect(await listTitles({ version: 2, chapters })).toEqual(['Arrival', 'Departure']);
+  });
+
+  function describeSubsections(wordCount) {
+    return {
+      ...describeOneFile(
+        buildSection('Chapter 1', { wordCount: 0 }),
+        buildSection('Morning', { level: 3, wordCount }),
+        buildSection('Evening', { level: 3, wordCount }),
+        buildSection('Chapter 2'),
+      ),
+      toc: [
+        {
+          ...linkToSection('Chapter 1'),
+          children: [linkToSection('Morning'), linkToSection('Evening')],
+        },
+        linkToSection('Chapter 2'),
+      ],
+    };
+  }
+
+  it('keeps subsections in their chapter', async () => {
+    expect(await listTitles(describeSubsections(60))).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
+  it('divides a chapter over 60,000 characters at its subsections', async () => {
+    const titles = await listTitles(describeSubsections(OVERSIZED_WORD_COUNT));
+
+    expect(titles).toEqual([expect.any(String), 'Evening', 'Chapter 2']);
+  });
+
+  it('finds the chapters of parts that the table of contents does not divide', async () => {
+    const buildPart = (label) =>
+      buildSection(label, { level: 1, wordCount: 0 }) +
+      buildSection('Chapter 1') +
+      buildSection('Chapter 2');
+    const book = describeOneFile(buildPart('Part One'), buildPart('Part Two'));
+
+    expect(
+      await listTitles({ ...book, toc: [linkToSection('Part One'), linkToSection('Part Two')] }),
+    ).toEqual([
+      'Part One · Chapter 1',
+      'Part One · Chapter 2',
+      'Part Two · Chapter 1',
+      'Part Two · Chapter 2',
+    ]);
+  });
+
+  it('finds chapters that are nested under "Contents"', async () => {
+    const labels = ['Chapter 1', 'Chapter 2'];
+    const book = describeOneFile(
+      buildSection('Contents'),
+      ...labels.map((label) => buildSection(label)),
+    );
+    const toc = [
+      { ...linkToSection('Contents'), children: labels.map((label) => linkToSection(label)) },
+    ];
+
+    expect(await listTitles({ ...book, toc })).toEqual(['front: Contents', ...labels]);
+  });
+});
+
+describe('without a useful table of contents', () => {
+  it('cuts at headings', async () => {
+    const book = describeOneFile(buildSection('Arrival'), buildSection('Departure'));
+
+    expect(await listTitles(book)).toEqual(['Arrival', 'Departure']);
+  });
+
+  it('cuts at headings when the only entry is the title page', async () => {
+    const book = describeOneFile(
+      buildSection('Title Page', { wordCount: 5 }),
+      buildSection('Arrival'),
+      buildSection('Departure'),
+    );
+
+    expect(await listTitles({ ...book, toc: [linkToSection('Title Page')] })).toEqual([
+      'front: Title Page',
+      'Arrival',
+      'Departure',
+    ]);
+  });
+
+  it.each([
+    ['Chapter One', 'Chapter Two'],
+    ['Глава I', 'Глава II'],
+    ['第一回 開端', '第二回 結局'],
+    ['Erstes Kapitel', 'Zweites Kapitel'],
+    ['Chapitre premier', 'Chapitre II'],
+  ])('cuts at plain paragraphs labelled "%s" and "%s"', async (...labels) => {
+    const book = describeOneFile(...labels.map((label) => `<p>${label}</p>${buildParagraph()}`));
+
+    expect(await listTitles(book)).toEqual(labels);
+  });
+
+  it('does not cut at a sentence that mentions a chapter', async () => {
+    const book = describeOneFile(
+      ...['Chapter 1', 'Chapter 2 explains why.', 'Chapter 2'].map(
+        (text) => `<p>${text}</p>${buildParagraph()}`,
+      ),
+    );
+
+    expect(await listTitles(book)).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
+  it('does not cut at the lines of an unlinked contents list', async () => {
+    const labels = ['Chapter 1', 'Chapter 2', 'Chapter 3'];
+    const book = describeOneFile(
+      ...['CONTENTS', ...labels].map((label) => `<p>${label}</p>`),
+      ...labels.map((label) => `<p>${label}</p>${buildParagraph()}`),
+    );
+
+    expect(await listTitles(book)).toEqual(['front: Contents', ...labels]);
+  });
+
+  it('cuts at spine items when there are no headings', async () => {
+    const documents = ['a.xhtml', 'b.xhtml'].map((href) => ({ href, body: buildParagraph() }));
+
+    expect(await listTitles({ documents })).toEqual(['Section 1', 'Section 2']);
+  });
+
+  it('divides a very long text without any structure by size', async () => {
+    const titles = await listTitles(describeOneFile(buildParagraph(500).repeat(100)));
+
+    expect(titles).toEqual([1, 2, 3, 4, 5].map((number) => `Test Book (${number})`));
+  });
+});
+
+describe('short segments', () => {
+  const listTitlesByWordCount = (...wordCounts) =>
+    listTitles({
+      chapters: wordCounts.map((wordCount, index) => ({
+        title: ['Ash', 'Birch', 'Cedar'][index],
+        html: buildParagraph(wordCount - 1),
+      })),
+    });
+
+  it('merges a segment of 49 words into the next', async () => {
+    expect(await listTitlesByWordCount(60, 49, 60)).toEqual(['Ash', 'Cedar']);
+  });
+
+  it('keeps a segment of 50 words', async () => {
+    expect(await listTitlesByWordCount(60, 50, 60)).toEqual(['Ash', 'Birch', 'Cedar']);
+  });
+
+  it('merges a short last segment into the previous', async () => {
+    expect(await listTitlesByWordCount(60, 60, 10)).toEqual(['Ash', 'Birch']);
+  });
+
+  it('does not merge short matter with a body chapter', async () => {
+    const chapters = [
+      { title: 'Dedication', paragraphs: ['For Ann.'] },
+      { title: 'Ash' },
+      { title: 'Colophon', paragraphs: ['Set in Caslon.'] },
+    ];
+
+    expect(await listTitles({ chapters })).toEqual(['front: Dedication', 'Ash', 'back: Colophon']);
+  });
+
+  it('counts each Han or kana character as a word', async () => {
+    const { epub } = await importEpub({
+      chapters: [{ title: '一', paragraphs: ['山路を登りながら、こう考えた。'] }],
+    });
+
+    expect(epub.chapters[0].wordCount).toBe(14);
+  });
+
+  it('counts a word once when markup divides it', async () => {
+    const { epub } = await importEpub(
+      describeOneFile('<p><span>I</span>t is a truth</p><p>indeed</p>'),
+    );
+
+    expect(epub.chapters[0].wordCount).toBe(5);
+  });
+});

@@ -1,0 +1,193 @@
+import { importEpub } from '../testing/importEpub';
+import {
+  buildParagraph,
+  buildSection,
+  describeChapters,
+  describeOneFile,
+  linkToSection,
+  listTitles,
+} from '../testing/outlineHelpers';
+
+const CHAPTER_LINKS = [linkToSection('Chapter 1'), linkToSection('Chapter 2')];
+const CHAPTERS =
+  buildSection('Chapter 1', { wordCount: 600 }) + buildSection('Chapter 2', { wordCount: 600 });
+
+it.each([
+  ['Preface', 'Ash', 'About the Author'],
+  ['Translator’s Note', 'Ash', 'Appendix B. Maps'],
+  ['Vorwort', 'Esche', 'Nachwort'],
+  ['Préface', 'Frêne', 'Remerciements'],
+  ['Предисловие', 'Ясень', 'Примечания'],
+  ['前言', '白蠟', '後記'],
+])('recognises "%s" before "%s" and "%s" after it as matter', async (front, body, back) => {
+  expect(await listTitles(describeChapters(front, body, back))).toEqual([
+    `front: ${front}`,
+    body,
+    `back: ${back}`,
+  ]);
+});
+
+it('keeps prologues, opening letters and epilogues in the body', async () => {
+  const titles = ['Prologue', 'Letter 1', 'Chapter 1', 'Chapter 2', 'Epilogue'];
+
+  expect(await listTitles(describeChapters(...titles))).toEqual(titles);
+});
+
+it('keeps titles that only begin like a matter label in the body', async () => {
+  const titles = ['Introduction to Flight', 'Notes from a Cellar', 'Index of Refraction'];
+
+  expect(await listTitles(describeChapters(...titles))).toEqual(titles);
+});
+
+it('takes kinds from epub:type', async () => {
+  const chapters = [
+    { title: 'Why', type: 'preface' },
+    { title: 'Ash' },
+    { title: 'Sources', type: 'endnotes' },
+  ];
+
+  expect(await listTitles({ chapters })).toEqual(['front: Why', 'Ash', 'back: Sources']);
+});
+
+it('keeps a prologue in the body when its markup says frontmatter', async () => {
+  expect(
+    await listTitles({ chapters: [{ title: 'Prologue', type: 'frontmatter' }, { title: 'Ash' }] }),
+  ).toEqual(['Prologue', 'Ash']);
+});
+
+it.each([
+  [3, 'bodymatter'],
+  [2, 'text'],
+])('starts the body of an EPUB %i book at its "%s" landmark', async (version, type) => {
+  const chapters = [
+    { title: 'Why' },
+    { title: 'Ash', html: buildParagraph(600) },
+    { title: 'Birch' },
+  ];
+
+  expect(
+    await listTitles({ version, chapters, landmarks: [{ type, href: 'chapter-2.xhtml' }] }),
+  ).toEqual(['front: Why', 'Ash', 'Birch']);
+});
+
+it('takes a short section before the first numbered chapter for front matter', async () => {
+  const book = describeOneFile(buildSection('Extracts'), CHAPTERS);
+
+  expect(await listTitles({ ...book, toc: [linkToSection('Extracts'), ...CHAPTER_LINKS] })).toEqual(
+    ['front: Extracts', 'Chapter 1', 'Chapter 2'],
+  );
+});
+
+it('makes everything body when nothing qualifies', async () => {
+  expect(await listTitles(describeChapters('Preface', 'Notes'))).toEqual(['Preface', 'Notes']);
+});
+
+it('keeps a preface between two parts out of the body', async () => {
+  expect(await listTitles(describeChapters('Ash', 'Preface to Part Two', 'Birch'))).toEqual([
+    'Ash',
+    'front: Preface to Part Two',
+    'Birch',
+  ]);
+});
+
+it('keeps endnotes that are grouped by chapter out of the body', async () => {
+  const notes = buildSection('Notes') + buildSection('Chapter 1') + buildSection('Chapter 2');
+  const documents = [
+    { href: 'book.xhtml', body: CHAPTERS },
+    { href: 'end.xhtml', body: notes },
+  ];
+  const children = ['Chapter 1', 'Chapter 2'].map((label) => linkToSection(label, 'end.xhtml'));
+  const toc = [...CHAPTER_LINKS, { ...linkToSection('Notes', 'end.xhtml'), children }];
+
+  expect(await listTitles({ documents, toc })).toEqual(['Chapter 1', 'Chapter 2', 'back: Notes']);
+});
+
+describe('matter without an anchor', () => {
+  it('leaves a preface that shares a file with the first chapter out of its summary text', async () => {
+    const { book } = await importEpub({
+      ...describeOneFile(buildSection('Preface', { word: 'elopement' }), CHAPTERS),
+      toc: CHAPTER_LINKS,
+    });
+
+    expect((await book.loadSummaryText(1)).text).toMatch(/^Chapter 1\n(?:word ?)+$/);
+  });
+
+  it('is cut off when the first chapter’s entry points to the start of the shared file', async () => {
+    const toc = [{ title: 'Chapter 1', href: 'book.xhtml' }, linkToSection('Chapter 2')];
+
+    expect(
+      await listTitles({ ...describeOneFile(buildSection('Preface'), CHAPTERS), toc }),
+    ).toEqual(['front: Preface', 'Chapter 1', 'Chapter 2']);
+  });
+
+  it('does not absorb a prologue that the table of contents omits', async () => {
+    const book = describeOneFile(buildSection('Preface'), buildSection('Prologue'), CHAPTERS);
+
+    expect(await listTitles({ ...book, toc: CHAPTER_LINKS })).toEqual([
+      'front: Preface',
+      'Prologue',
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
+  it('is cut at the markers of Project Gutenberg', async () => {
+    const book = describeOneFile(
+      `${buildParagraph()}<p>*** START OF THE PROJECT GUTENBERG EBOOK TEST ***</p>`,
+      CHAPTERS,
+      `<div><br/>End of the Project Gutenberg EBook of Test<br/>${buildParagraph()}</div>`,
+    );
+
+    expect(await listTitles({ ...book, toc: CHAPTER_LINKS })).toEqual([
+      'front: About this edition',
+      'Chapter 1',
+      'Chapter 2',
+      'back: Licence',
+    ]);
+  });
+
+  it('is cut at a notes heading in the last chapter', async () => {
+    const book = describeOneFile(CHAPTERS, buildSection('FOOTNOTES:', { level: 3 }));
+
+    expect(await listTitles({ ...book, toc: CHAPTER_LINKS })).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+      'back: Footnotes',
+    ]);
+  });
+
+  it.each([
+    ['by its file name', { href: 'copyright.xhtml' }],
+    ['because it is not linear', { href: 'extra.xhtml', isLinear: false }],
+  ])('is recognised after the last chapter %s', async (_, document) => {
+    const documents = [
+      { href: 'book.xhtml', body: CHAPTERS },
+      { ...document, body: buildParagraph() },
+    ];
+
+    expect(await listTitles({ documents, toc: CHAPTER_LINKS })).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+      'back: Closing pages',
+    ]);
+  });
+
+  it('does not include a subsection called "Introduction"', async () => {
+    const book = describeOneFile(CHAPTERS, buildSection('Introduction', { level: 3 }));
+
+    expect(await listTitles({ ...book, toc: CHAPTER_LINKS })).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
+  it('does not include a dedication inside a chapter', async () => {
+    const html = `<div epub:type="dedication">For Ann</div>${buildParagraph()}`;
+
+    expect(
+      await listTitles({
+        chapters: [
+          { title: 'Ash', html },
+          { title: 'Birch', html },
+        ],
+      }),
+    ).toEqual(['Ash', 'Birch']);
+  });
+});

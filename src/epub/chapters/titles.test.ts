@@ -1,0 +1,83 @@
+import {
+  buildParagraph,
+  buildSection,
+  describeChapters,
+  describeOneFile,
+  linkToSection,
+  listTitles,
+} from '../testing/outlineHelpers';
+import { formatLabel } from './titles';
+
+it.each([
+  ['CHAPTER XII.', 'Chapter XII'],
+  ['CHAPTERXXVII.', 'Chapter XXVII'],
+  ['IV. THE ADVENTURE OF THE RED-HEADED MAN', 'IV. The Adventure of the Red-Headed Man'],
+  ['CHAPTER TWO A MERRY CHRISTMAS', 'Chapter Two. A Merry Christmas'],
+  ['CHAPTER 9. The FBI Calls', 'Chapter 9. The FBI Calls'],
+  ['THE 16TH OF JULY', 'The 16th of July'],
+  ['And Then...', 'And Then...'],
+])('formats "%s" as "%s"', (label, expectedTitle) => {
+  expect(formatLabel(label)).toBe(expectedTitle);
+});
+
+it('removes an illustration’s caption from a title', async () => {
+  const heading =
+    '<h2 id="two"><img src="a.png" alt=""/><span class="caption">He rode a horse.</span><br/>CHAPTER II.</h2>';
+  const book = describeOneFile(buildSection('Chapter I'), heading + buildParagraph());
+  const toc = [
+    linkToSection('Chapter I'),
+    { title: 'He rode a horse. CHAPTER II.', href: 'book.xhtml#two' },
+  ];
+
+  expect(await listTitles({ ...book, toc })).toEqual(['Chapter I', 'Chapter II']);
+});
+
+it('calls a bare number a chapter in an English book', async () => {
+  expect(await listTitles(describeChapters('I', 'II'))).toEqual(['Chapter I', 'Chapter II']);
+});
+
+it('leaves a bare number alone in another language', async () => {
+  expect(await listTitles({ ...describeChapters('I', 'II'), language: 'fr' })).toEqual(['I', 'II']);
+});
+
+describe('part headings', () => {
+  const createPart = (title) => ({ title, paragraphs: [] });
+
+  it('qualify titles that repeat', async () => {
+    const chapters = [
+      createPart('BOOK ONE: 1805'),
+      { title: 'CHAPTER I' },
+      createPart('BOOK TWO: 1806'),
+      { title: 'CHAPTER I' },
+      { title: 'CHAPTER II' },
+    ];
+
+    expect(await listTitles({ chapters })).toEqual([
+      'Book One · Chapter I',
+      'Book Two · Chapter I',
+      'Book Two · Chapter II',
+    ]);
+  });
+
+  it('leave distinct titles alone', async () => {
+    const chapters = [
+      createPart('Part One'),
+      { title: 'Chapter 1' },
+      createPart('Part Two'),
+      { title: 'Chapter 2' },
+    ];
+
+    expect(await listTitles({ chapters })).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
+  it('merge into their first chapter with an epigraph of over 50 words', async () => {
+    expect(await listTitles(describeChapters('Part One', 'Chapter 1', 'Chapter 2'))).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
+  it('are chapters when they hold the text themselves', async () => {
+    expect(await listTitles(describeChapters('Book I', 'Book II'))).toEqual(['Book I', 'Book II']);
+  });
+});
