@@ -7,6 +7,7 @@ import { Text } from './Text';
 import type { ColorName } from './theme/palettes';
 
 interface ChipProps {
+  /** Empty for a chip with only an icon, which then needs `accessibilityLabel`. */
   label: string;
   onPress(): void;
   isSelected?: boolean;
@@ -33,20 +34,23 @@ export function Chip({
     >
       <View
         className={mergeClasses(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border py-1',
+          label !== '' && 'px-3.5',
           isSelected ? 'border-accent bg-accent' : 'border-track bg-surface',
         )}
       >
         {icon && <Icon icon={icon} size={16} color={isSelected ? 'on-accent' : iconColor} />}
-        <Text
-          numberOfLines={1}
-          className={mergeClasses(
-            'max-w-48 shrink text-sm',
-            isSelected ? 'font-semibold text-on-accent' : 'font-medium',
-          )}
-        >
-          {label}
-        </Text>
+        {label !== '' && (
+          <Text
+            numberOfLines={1}
+            className={mergeClasses(
+              'max-w-48 shrink text-sm',
+              isSelected ? 'font-semibold text-on-accent' : 'font-medium',
+            )}
+          >
+            {label}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

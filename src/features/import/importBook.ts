@@ -14,6 +14,9 @@ import { ImportError } from './ImportError';
 import { storeBook } from './storeBook';
 import { throwIfAborted } from './throwIfAborted';
 
+/** The share of the reported progress that parsing takes; writing the files takes the rest. */
+const PARSE_SHARE = 0.8;
+
 export interface ImportOptions {
   /** The catalogue's id of a downloaded file. */
   sourceId?: string;
@@ -60,7 +63,10 @@ export function importBook(
       addedAt: services.clock.getTime(),
       finishedAt: null,
     } as const;
-    return { book: await storeBook(account, fields, epub, options.signal), isDuplicate: false };
+    return {
+      book: await storeBook(account, fields, epub, getStoreOptions(options)),
+      isDuplicate: false,
+    };
   });
 }
 
@@ -82,7 +88,7 @@ export function restoreBookFile(
     if (!isSameFile && !areBoundariesEqual(epub.chapters, await loadChapters(account, book.id))) {
       throw new ImportError('outlineMismatch');
     }
-    return storeBook(account, book, epub, options.signal);
+    return storeBook(account, book, epub, getStoreOptions(options));
   });
 }
 
@@ -112,9 +118,16 @@ function parseFile(bytes: Uint8Array, { name }: SourceFile, { signal, onProgress
     fileName: name,
     onProgress(fraction) {
       throwIfAborted(signal);
-      onProgress?.(fraction);
+      onProgress?.(fraction * PARSE_SHARE);
     },
   });
+}
+
+function getStoreOptions({ signal, onProgress }: ImportOptions): ImportOptions {
+  return {
+    signal,
+    onProgress: (fraction) => onProgress?.(PARSE_SHARE + fraction * (1 - PARSE_SHARE)),
+  };
 }
 
 function areBoundariesEqual(first: ChapterBoundary[], second: ChapterBoundary[]): boolean {

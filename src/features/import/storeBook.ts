@@ -18,15 +18,16 @@ export async function storeBook(
   account: Account,
   fields: RecordFields<Book>,
   { files, chapters }: ParsedEpub,
-  signal?: AbortSignal,
+  { signal, onProgress }: { signal?: AbortSignal; onProgress?(fraction: number): void },
 ): Promise<Book> {
   try {
     if (!(await setNeedsCleanup(account, fields.id, true))) {
       throw new Error(`The cleanup mark of book ${fields.id} could not be written.`);
     }
     const slicer = new TimeSlicer();
-    for (const { name, bytes } of files) {
+    for (const [fileIndex, { name, bytes }] of files.entries()) {
       await account.services.bookStore.put(`${fields.fileKey}/${name}`, bytes);
+      if (slicer.isSliceOver()) onProgress?.((fileIndex + 1) / files.length);
       await slicer.yieldIfNeeded();
       throwIfAborted(signal);
     }

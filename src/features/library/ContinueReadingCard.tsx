@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,14 +15,16 @@ import { CoverBackdrop } from './CoverBackdrop';
 import { findCurrentChapter, formatChapterTimeLeft } from './currentChapter';
 import { LibraryBookCover } from './LibraryBookCover';
 import { getPercentRead, type LibraryEntry } from './libraryEntries';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
 
-/** Below this window width, at the default text size, the buttons do not fit beside the cover. */
+/** Below this width, the buttons do not fit beside the cover. */
 const MIN_INLINE_BUTTONS_WIDTH = 375;
 
+/** Features the book that the Read tab button opens. */
 export function ContinueReadingCard({ entry }: { entry: LibraryEntry }) {
   const { book } = entry;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_INLINE_BUTTONS_WIDTH;
+  const isStarted = book.status === 'reading';
+  const isNarrow = useScaledWindowWidth() < MIN_INLINE_BUTTONS_WIDTH;
 
   const buttons = (
     <View className="flex-row gap-2">
@@ -31,18 +33,27 @@ export function ContinueReadingCard({ entry }: { entry: LibraryEntry }) {
         accessibilityLabel={`Read ${book.title}`}
         variant="inverse"
         size="compact"
-        className={isNarrow ? 'grow' : 'grow-0'}
+        className={isNarrow || !isStarted ? 'max-w-56 grow' : 'grow-0'}
         onPress={() => openReader(book.id)}
       />
-      <Button
-        label="Story so far"
-        icon={Sparkles}
-        iconColor="ai"
-        variant="secondary"
-        size="compact"
-        className="max-w-56 shrink grow gap-1.5 px-2"
-        onPress={() => router.push(`/book/${book.id}/summaries?story=1`)}
-      />
+      {isStarted ? (
+        <Button
+          label="Story so far"
+          icon={Sparkles}
+          iconColor="ai"
+          variant="secondary"
+          size="compact"
+          className="max-w-56 shrink grow gap-1.5 px-2"
+          onPress={() => router.push(`/book/${book.id}/summaries?story=1`)}
+        />
+      ) : (
+        <Button
+          label="Details"
+          variant="secondary"
+          size="compact"
+          onPress={() => openBookDetails(book.id)}
+        />
+      )}
     </View>
   );
 
@@ -56,12 +67,12 @@ export function ContinueReadingCard({ entry }: { entry: LibraryEntry }) {
           onPress={() => openBookDetails(book.id)}
           className="active:opacity-70"
         >
-          <LibraryBookCover book={book} width={isNarrow ? 60 : 92} />
+          <LibraryBookCover book={book} width={isNarrow ? 60 : 88} />
         </Pressable>
         <View className="flex-1 gap-3">
           <View className="gap-0.5">
             <Text variant="overline" numberOfLines={1} className="text-accent-text">
-              Continue reading
+              {isStarted ? 'Continue reading' : 'Up next'}
             </Text>
             <Text variant="title" numberOfLines={2} className="text-xl">
               {book.title}

@@ -6,11 +6,16 @@ import { Pressable } from 'react-native';
 import { Button } from '@/components/Button';
 import { formatCount } from '@/components/format';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
 import { useStreak } from '@/features/stats/useStreak';
 
 import { useGreeting } from './useGreeting';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
+
+/** Below this width, a labelled Import button would truncate the greeting. */
+const MIN_LABELLED_BUTTON_WIDTH = 350;
 
 interface LibraryHeaderProps {
   isImporting: boolean;
@@ -20,6 +25,7 @@ interface LibraryHeaderProps {
 export function LibraryHeader({ isImporting, onImport }: LibraryHeaderProps) {
   const greeting = useGreeting();
   const streakDayCount = useStreak().current;
+  const isNarrow = useScaledWindowWidth() < MIN_LABELLED_BUTTON_WIDTH;
   return (
     <TabHeader overline={greeting} title="Library">
       <Pressable
@@ -33,14 +39,25 @@ export function LibraryHeader({ isImporting, onImport }: LibraryHeaderProps) {
           {streakDayCount}
         </Text>
       </Pressable>
-      <Button
-        label="Import"
-        icon={Plus}
-        size="compact"
-        isDisabled={isImporting}
-        onPress={onImport}
-        className="gap-1 rounded-full pl-3"
-      />
+      {isNarrow ? (
+        <IconButton
+          icon={Plus}
+          label="Import"
+          color="on-accent"
+          isDisabled={isImporting}
+          onPress={onImport}
+          className="border-accent bg-accent"
+        />
+      ) : (
+        <Button
+          label="Import"
+          icon={Plus}
+          size="compact"
+          isDisabled={isImporting}
+          onPress={onImport}
+          className="gap-1 rounded-full pl-3"
+        />
+      )}
     </TabHeader>
   );
 }

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { playLightHaptic } from '@/components/haptics';
-import { showToast } from '@/components/overlay/Toast';
+import { hideToast, showToast } from '@/components/overlay/Toast';
 import { Screen } from '@/components/Screen';
 import { TransferProgress } from '@/features/import/TransferProgress';
 import { usePreferences } from '@/storage/hooks';
@@ -17,7 +17,7 @@ import { BookGrid } from './grid/BookGrid';
 import { BookGridSkeleton } from './grid/BookGridSkeleton';
 import { ImportReport, isNewBook } from './importing/ImportReport';
 import { useFileImport, type FileOutcome } from './importing/useFileImport';
-import { findCurrentEntry, sortEntries } from './libraryEntries';
+import { findEntryToResume, sortEntries } from './libraryEntries';
 import { LibraryHeader } from './LibraryHeader';
 import { LibrarySearch } from './LibrarySearch';
 import { LibraryToolbar } from './LibraryToolbar';
@@ -31,13 +31,16 @@ export function LibraryScreen() {
     () => sortEntries(entriesByTitle, librarySort),
     [entriesByTitle, librarySort],
   );
-  const currentEntry = useMemo(() => findCurrentEntry(entries), [entries]);
+  const featuredEntry = useMemo(() => findEntryToResume(entries), [entries]);
   const [isSearching, setIsSearching] = useState(false);
   const [reportedOutcomes, setReportedOutcomes] = useState<FileOutcome[]>([]);
   const { progress, importPickedFiles } = useFileImport(handleImportComplete);
   const isFirstSyncRunning = useIsFirstSyncRunning();
   // An import can end while a book is open; its report waits until the reader returns.
   const isFocused = useIsFocused();
+
+  // The toast of an import must not cover the book that is opened next.
+  useEffect(() => (isFocused ? hideToast : undefined), [isFocused]);
 
   function handleImportComplete(outcomes: FileOutcome[]) {
     const addedBook = outcomes.find(isNewBook)?.book;
@@ -58,7 +61,7 @@ export function LibraryScreen() {
     }
     const header = (
       <View className="gap-3 px-2 pb-3 pt-1">
-        {currentEntry && <ContinueReadingCard key={currentEntry.book.id} entry={currentEntry} />}
+        {featuredEntry && <ContinueReadingCard key={featuredEntry.book.id} entry={featuredEntry} />}
         <LibraryToolbar onSearch={() => setIsSearching(true)} />
       </View>
     );

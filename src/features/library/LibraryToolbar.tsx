@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { useAccount } from '@/storage/AccountContext';
@@ -16,6 +15,10 @@ import { updatePreferences } from '@/storage/profile';
 
 import { openCatalogue } from './bookRoutes';
 import type { LibrarySort } from './libraryEntries';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
+
+/** Below this width, the name of the sort order does not fit in the row. */
+const MIN_SORT_LABEL_WIDTH = 350;
 
 const SORTS: LibrarySort[] = ['recent', 'title', 'progress'];
 const SORT_TEXTS = {
@@ -28,6 +31,8 @@ export function LibraryToolbar({ onSearch }: { onSearch(): void }) {
   const account = useAccount();
   const { librarySort } = usePreferences();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const isNarrow = useScaledWindowWidth() < MIN_SORT_LABEL_WIDTH;
+  const sortTitle = SORT_TEXTS[librarySort].title;
 
   function handleSelectSort(sort: LibrarySort) {
     void updatePreferences(account, { librarySort: sort });
@@ -39,12 +44,12 @@ export function LibraryToolbar({ onSearch }: { onSearch(): void }) {
       <Chip label="Free classics" icon={Compass} iconColor="accent-text" onPress={openCatalogue} />
       <View className="shrink flex-row items-center gap-1.5">
         <Chip
-          label={SORT_TEXTS[librarySort].title}
-          accessibilityLabel={`Sort by: ${SORT_TEXTS[librarySort].title}`}
+          label={isNarrow ? '' : sortTitle}
+          accessibilityLabel={`Sort by: ${sortTitle}`}
           icon={ArrowUpDown}
           onPress={() => setIsSortSheetOpen(true)}
         />
-        <IconButton icon={Search} label="Search library" onPress={onSearch} />
+        <Chip label="" accessibilityLabel="Search library" icon={Search} onPress={onSearch} />
       </View>
       {isSortSheetOpen && (
         <BottomSheet title="Sort by" onClose={() => setIsSortSheetOpen(false)}>

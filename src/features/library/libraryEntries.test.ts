@@ -1,10 +1,4 @@
-import {
-  filterEntries,
-  findCurrentEntry,
-  findEntryToResume,
-  sortBooksByTitle,
-  sortEntries,
-} from './libraryEntries';
+import { filterEntries, findEntryToResume, sortBooksByTitle, sortEntries } from './libraryEntries';
 
 function createEntry(title, { author = '', status = 'unread', addedAt = 0, position } = {}) {
   return { book: { title, author, status, addedAt }, position };
@@ -71,7 +65,7 @@ describe('the book to resume', () => {
       createEntry('Later', { status: 'reading', position: { updatedAt: 2 } }),
       createEntry('Finished', { status: 'finished', position: { updatedAt: 3 } }),
     ];
-    expect(findCurrentEntry(entries).book.title).toBe('Later');
+    expect(findEntryToResume(entries).book.title).toBe('Later');
   });
 
   test('is the newest unread book when none is in progress', () => {

@@ -58,14 +58,11 @@ export function filterEntries(entries: LibraryEntry[], query: string): LibraryEn
   });
 }
 
-/** The book in progress that was read last. */
-export function findCurrentEntry(entries: LibraryEntry[]): LibraryEntry | undefined {
-  const entriesInProgress = entries.filter(({ book }) => book.status === 'reading');
-  return sortEntries(entriesInProgress, 'recent')[0];
-}
-
-/** The current book or, when no book is in progress, the newest unread one. */
+/** The book in progress that was read last or, when there is none, the latest unread one. */
 export function findEntryToResume(entries: LibraryEntry[]): LibraryEntry | undefined {
-  const unreadEntries = entries.filter(({ book }) => book.status === 'unread');
-  return findCurrentEntry(entries) ?? sortEntries(unreadEntries, 'recent')[0];
+  const recentEntries = sortEntries(entries, 'recent');
+  return (
+    recentEntries.find(({ book }) => book.status === 'reading') ??
+    recentEntries.find(({ book }) => book.status === 'unread')
+  );
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { countRemainingWords } from '@/features/books/progress';
 import { useServices } from '@/services/ServicesContext';
 
-const SOURCE_NAMES = { import: 'Your file', catalogue: 'Project Gutenberg' };
+const SOURCE_NAMES = { import: 'Your file', catalogue: 'Gutenberg' };
 
 export function BookFacts({ book, chapters }: { book: Book; chapters: Chapter[] }) {
   const timezone = useServices().clock.getTimezone();
@@ -22,11 +22,11 @@ export function BookFacts({ book, chapters }: { book: Book; chapters: Chapter[] 
     { name: 'Source', value: SOURCE_NAMES[book.source] },
   ];
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 px-1">
+    <View className="flex-row gap-2.5">
       {facts.map(({ name, value }) => (
-        <View key={name} accessible>
+        <View key={name} accessible className="flex-1 items-center">
           <Text variant="caption">{name}</Text>
-          <Text className="font-medium text-sm">{value}</Text>
+          <Text className="text-center font-medium text-sm">{value}</Text>
         </View>
       ))}
     </View>

@@ -40,7 +40,7 @@ export function DeleteBookButton({ book }: { book: Book }) {
           icon={Trash}
           isDestructive
           title="Delete this book?"
-          message={`${book.title} will be removed from all your devices, with its highlights, notes, summaries and insights. Your streak and reading time are kept.`}
+          message={`“${book.title}” will be removed from all your devices, with its highlights, notes, summaries and insights. Your streak and reading time are kept.`}
           confirmation={{ label: 'Delete', onConfirm: handleConfirm }}
           onDismiss={() => setIsConfirming(false)}
         />

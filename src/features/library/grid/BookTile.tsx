@@ -41,13 +41,7 @@ export const BookTile = memo(function BookTile({ book, percent, width }: BookTil
             </View>
           )}
         </View>
-        <Text numberOfLines={1} className="mt-2 font-semibold text-[13px] leading-[18px]">
-          {book.title}
-        </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {book.author}
-        </Text>
-        <View className="mt-1 flex-row items-center gap-1.5 pr-6">
+        <View className="mt-2 flex-row items-center gap-1.5 pr-6">
           <ProgressBar percent={percent} label={book.title} className="flex-1" />
           <Text
             variant="caption"
@@ -56,12 +50,20 @@ export const BookTile = memo(function BookTile({ book, percent, width }: BookTil
             {formatPercent(percent)}
           </Text>
         </View>
+        <Text numberOfLines={2} className="mt-1 font-semibold text-[13px] leading-[18px]">
+          {book.title}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {book.author}
+        </Text>
       </Pressable>
       <Pressable
         role="button"
         aria-label={`Details of ${book.title}`}
         onPress={() => openBookDetails(book.id)}
-        className="absolute -bottom-3.5 -right-2 h-11 w-11 items-end justify-center pr-2 active:opacity-60"
+        className="absolute -right-2 h-11 w-11 items-end justify-center pr-2 active:opacity-60"
+        // Level with the progress bar, which is below the 2:3 cover.
+        style={{ top: width * 1.5 - 6 }}
       >
         <Icon icon={Ellipsis} color="secondary" size={16} />
       </Pressable>

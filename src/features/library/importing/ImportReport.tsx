@@ -58,7 +58,7 @@ export function ImportReport({ outcomes, onClose }: ImportReportProps) {
     <Dialog
       icon={BookCheck}
       title="Already in library"
-      message={`You’ve already added ${outcome.book.title}.`}
+      message={`You’ve already added “${outcome.book.title}”.`}
       confirmation={{ label: 'Open book', onConfirm: () => handleOpen(outcome.book) }}
       dismissLabel="Not now"
       onDismiss={onClose}

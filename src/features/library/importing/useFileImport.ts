@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { hideToast } from '@/components/overlay/Toast';
 import { removeOrphanFiles } from '@/features/import/fileCleanup';
 import { importBook, type ImportResult } from '@/features/import/importBook';
 import { describeImportError } from '@/features/import/ImportError';
@@ -30,6 +31,7 @@ export function useFileImport(onComplete: (outcomes: FileOutcome[]) => void) {
   useEffect(() => void removeOrphanFiles(account), [account]);
 
   async function importPickedFiles(): Promise<void> {
+    hideToast();
     const files = await pickEpubFiles(account);
     const controller = new AbortController();
     const { signal } = controller;
