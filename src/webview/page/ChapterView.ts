@@ -1,7 +1,8 @@
 import type { Highlight, HostMessageOf } from '../messages';
-import { createScopedStyleSheet, removeJustification } from './bookStyles';
+import { createScopedStyleSheet } from './bookStyles';
 import { ColumnGrid } from './ColumnGrid';
 import { ContentIndex } from './ContentIndex';
+import { createContent, joinCjkSourceLines } from './createContent';
 import { createElement } from './dom';
 import { fitWideContent } from './fitContent';
 import { MarkLayer } from './MarkLayer';
@@ -10,19 +11,6 @@ import { createQuestion } from './question';
 
 const SLIDE_TIMING = { duration: 280, easing: 'cubic-bezier(0.2, 0.75, 0.25, 1)' };
 const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
-
-function createContent({ html, language, direction, chapterIndex }: HostMessageOf<'addChapter'>) {
-  const content = createElement('div', 'hitherto-content');
-  content.id = `hitherto-chapter-${chapterIndex}`;
-  content.lang = language ?? '';
-  content.dir = direction;
-  content.innerHTML = html;
-  for (const { style } of content.querySelectorAll<HTMLElement>('[style]')) {
-    removeJustification(style);
-  }
-  for (const link of content.querySelectorAll('[data-href]')) link.setAttribute('role', 'link');
-  return content;
-}
 
 /** One chapter's DOM. It fills the viewport, and is transparent wherever it has no text. */
 export class ChapterView {
@@ -42,7 +30,7 @@ export class ChapterView {
   private highlights: Highlight[] = [];
   private pageMap: PageMap | null = null;
 
-  constructor(chapter: HostMessageOf<'addChapter'>) {
+  constructor(viewport: HTMLElement, chapter: HostMessageOf<'addChapter'>) {
     this.chapterIndex = chapter.chapterIndex;
     this.isVertical = chapter.writingMode === 'vertical-rl';
     this.forwardSign = chapter.pageProgression === 'ltr' ? -1 : 1;
@@ -52,9 +40,7 @@ export class ChapterView {
     this.styleSheet = createScopedStyleSheet(chapter.css, `#${this.content.id}`);
     document.adoptedStyleSheets = [...document.adoptedStyleSheets, this.styleSheet];
 
-    // The wrapper leaves `content` without a sibling that a selector such as `body + *` could match.
-    const wrapper = createElement('div', '', this.content);
-    const columns = createElement('div', 'hitherto-columns', wrapper, this.footer);
+    const columns = createElement('div', 'hitherto-columns', this.content, this.footer);
     const horizontalFlow = chapter.pageProgression === 'ltr' ? 'right' : 'left';
     const flow = this.isVertical ? 'down' : horizontalFlow;
     this.track = createElement('div', 'hitherto-track', this.marks.element, columns);
@@ -63,6 +49,10 @@ export class ChapterView {
     this.element.dataset.flow = flow;
     this.element.inert = true;
     this.element.hidden = true;
+    viewport.append(this.element);
+    joinCjkSourceLines(
+      this.index.items.map(({ node }) => node).filter((node) => node instanceof Text),
+    );
   }
 
   /** Lays the chapter out if no layout is current. */

@@ -9,7 +9,7 @@ export interface ContentItem extends TextRange {
   nodeOffset: number;
 }
 
-/** Converts between text offsets and the DOM. The chapter's text nodes never change. */
+/** Converts between text offsets and the DOM. No text node is ever split, moved or resized. */
 export class ContentIndex {
   readonly text: string;
   readonly items: ContentItem[] = [];

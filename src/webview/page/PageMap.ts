@@ -18,6 +18,12 @@ function measureItem({ node, nodeOffset, start, end }: ContentItem): DOMRect {
   return target.getBoundingClientRect();
 }
 
+/** A space can lie at the end of one page in one layout, and at the start of the next in another. */
+function skipWhitespace({ node, nodeOffset }: ContentItem, textOffset: number): number {
+  const remainder = node instanceof Text ? node.data.slice(textOffset - nodeOffset) : '';
+  return textOffset + Math.max(remainder.search(/\S/), 0);
+}
+
 /** One layout of a chapter. A page is a column that has content, so no page is blank. */
 export class PageMap {
   private readonly items: MeasuredItem[] = [];
@@ -83,7 +89,7 @@ export class PageMap {
       if (this.locateCharacter(item, middle) < column) low = middle + 1;
       else high = middle;
     }
-    return low;
+    return skipWhitespace(item, low);
   }
 
   private findColumn(anchor: number | Element): number {
@@ -101,7 +107,7 @@ export class PageMap {
     const { node, nodeOffset, firstColumn, lastColumn } = item;
     if (!(node instanceof Text) || firstColumn === lastColumn) return firstColumn;
 
-    for (let offset = textOffset; offset < item.end; offset++) {
+    for (let offset = skipWhitespace(item, textOffset); offset < item.end; offset++) {
       const range = createTextRange(node, offset - nodeOffset, offset - nodeOffset + 1);
       // A line's first character also reports the hyphen, or an empty rect, on the previous line.
       const rect = [...range.getClientRects()].findLast(hasArea);

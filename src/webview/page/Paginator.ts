@@ -34,9 +34,10 @@ export class Paginator {
   jumpTo(view: ChapterView, anchor: Anchor): void {
     // A chapter that is not adjacent, or rests on the wrong side, must not stay visible.
     const otherViews = [...this.views.values()].filter((otherView) => otherView !== view);
-    this.setPosition({ view, pageIndex: view.pages.findPage(anchor) }, anchor);
+    const pageIndex = view.pages.findPage(anchor);
+    this.setPosition({ view, pageIndex }, anchor);
     for (const otherView of otherViews) otherView.invalidateLayout();
-    view.placePage(view.pages.findPage(anchor), 0);
+    view.placePage(pageIndex, 0);
     this.reportPage('jump');
   }
 
@@ -51,6 +52,7 @@ export class Paginator {
 
   /** Lays out the neighbouring chapter in `direction`, and places it just outside the viewport. */
   prepareNeighbour(direction: TurnDirection): void {
+    if (this.dragShift !== 0) return;
     const page = this.findNeighbourPage(direction);
     page?.view.placePage(page.pageIndex, -this.getTurnShift(direction));
   }
@@ -91,6 +93,7 @@ export class Paginator {
   }
 
   private releaseNeighbour(): void {
+    if (this.dragShift === 0) return;
     const direction = this.getTurnDirection(this.dragShift);
     const page = this.findAdjacentPage(direction);
     if (!page || page.view === this.currentView) return;

@@ -1,7 +1,9 @@
+import type { Appearance } from '@contracts/user';
+
 import type { Highlight, HostMessage, HostMessageOf } from '../messages';
 import { applyAppearance, applyPageSize } from './appearance';
 import { ChapterView } from './ChapterView';
-import { loadFont } from './fonts';
+import { loadFaces, registerFont } from './fonts';
 import { requestImages, setImageSource } from './images';
 import { Paginator } from './Paginator';
 
@@ -13,7 +15,7 @@ export class Reader {
   private readonly views = new Map<number, ChapterView>();
   private readonly highlights = new Map<number, Highlight[]>();
   private readonly questions = new Map<number, string | null>();
-  private fontSize = 0;
+  private appearance: Appearance | null = null;
   private shownView: ChapterView | null = null;
   private neighbourTimer = 0;
   private layoutFrame = 0;
@@ -30,10 +32,7 @@ export class Reader {
   async handleMessage(message: HostMessage): Promise<void> {
     switch (message.type) {
       case 'setAppearance':
-        await loadFont(message.appearance.font, () => this.scheduleLayout(this.views.values()));
-        this.fontSize = message.appearance.fontSize;
-        applyAppearance(message);
-        return this.updateLayout();
+        return this.setAppearance(message);
       case 'addChapter':
         return this.addChapter(message);
       case 'goTo':
@@ -56,9 +55,9 @@ export class Reader {
 
   updateLayout(): void {
     // A WebView that is hidden or not yet measured has no size, and so no pages.
-    if (window.innerWidth === 0 || window.innerHeight === 0) return;
+    if (!this.appearance || window.innerWidth === 0 || window.innerHeight === 0) return;
     for (const view of this.views.values()) view.invalidateLayout();
-    applyPageSize(this.fontSize);
+    applyPageSize(this.appearance.fontSize);
     this.paginator.restoreAnchor();
   }
 
@@ -72,20 +71,31 @@ export class Reader {
     this.layoutFrame = requestAnimationFrame(() => this.paginator.restoreAnchor());
   }
 
+  private async setAppearance(message: HostMessageOf<'setAppearance'>): Promise<void> {
+    const { font } = message.appearance;
+    if (font !== this.appearance?.font) {
+      registerFont(font, () => this.scheduleLayout(this.views.values()));
+      if (this.shownView) await loadFaces(font, this.shownView.content);
+    }
+    this.appearance = message.appearance;
+    applyAppearance(message);
+    this.updateLayout();
+  }
+
   private addChapter(chapter: HostMessageOf<'addChapter'>): void {
     const { chapterIndex } = chapter;
     if (this.views.has(chapterIndex)) return;
-    const view = new ChapterView(chapter);
+    const view = new ChapterView(this.viewport, chapter);
     view.setHighlights(this.highlights.get(chapterIndex) ?? []);
     view.setQuestion(this.questions.get(chapterIndex) ?? null);
     this.views.set(chapterIndex, view);
-    this.viewport.append(view.element);
     this.scheduleNeighbours();
   }
 
-  private goToTarget({ chapterIndex, target }: HostMessageOf<'goTo'>): void {
+  private async goToTarget({ chapterIndex, target }: HostMessageOf<'goTo'>): Promise<void> {
     const view = this.views.get(chapterIndex);
     if (!view) throw new Error(`goTo requires an addChapter for chapterIndex ${chapterIndex}.`);
+    if (this.appearance) await loadFaces(this.appearance.font, view.content);
     const isRange = typeof target === 'object';
     this.paginator.jumpTo(view, isRange ? target.start : target);
     if (isRange) view.marks.emphasiseRange(target);

@@ -17,11 +17,8 @@ export function getFontFamily(font: ReaderFont): string {
   return `reader-${font}, ${SYSTEM_FALLBACKS[font]}`;
 }
 
-/**
- * Resolves when the regular Latin face of `font` is decoded. The browser decodes another face when
- * text first needs it, and `onFaceLoaded` is called then.
- */
-export async function loadFont(font: ReaderFont, onFaceLoaded: () => void): Promise<void> {
+/** The browser decodes a face only when text needs it, and `onFaceLoaded` is called then. */
+export function registerFont(font: ReaderFont, onFaceLoaded: () => void): void {
   if (registeredFonts.has(font)) return;
   registeredFonts.add(font);
 
@@ -33,5 +30,20 @@ export async function loadFont(font: ReaderFont, onFaceLoaded: () => void): Prom
     // WebKit does not dispatch `loadingdone` on `document.fonts`.
     face.loaded.then(onFaceLoaded, console.error);
   }
-  await document.fonts.load(`1em reader-${font}`, 'a');
+}
+
+/** Decodes the faces that `content` uses, so that its first layout is also its final one. */
+export async function loadFaces(font: ReaderFont, content: HTMLElement): Promise<void> {
+  const textsByStyle = new Map<string, string>();
+  const walker = document.createTreeWalker(content, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node?.parentElement; node = walker.nextNode()) {
+    const { fontStyle, fontWeight } = getComputedStyle(node.parentElement);
+    const style = `${fontStyle} ${fontWeight}`;
+    textsByStyle.set(style, (textsByStyle.get(style) ?? '') + node.nodeValue);
+  }
+  await Promise.allSettled(
+    [...textsByStyle].map(([style, text]) =>
+      document.fonts.load(`${style} 1em reader-${font}`, text),
+    ),
+  );
 }

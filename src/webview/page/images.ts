@@ -31,8 +31,13 @@ export function setImageSource(
     if (image.dataset.state) continue;
     image.dataset.state = 'loading';
     image.decoding = 'async';
-    image.onload = image.onerror = (event) => {
-      image.dataset.state = event instanceof Event && event.type === 'load' ? 'loaded' : 'missing';
+    image.onload = () => {
+      image.dataset.state = 'loaded';
+      image.style.setProperty('--aspect-ratio', String(image.naturalWidth / image.naturalHeight));
+      onResized();
+    };
+    image.onerror = () => {
+      image.dataset.state = 'missing';
       onResized();
     };
     image.src = dataUri ?? 'data:,';

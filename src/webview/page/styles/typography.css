@@ -35,10 +35,10 @@
 }
 
 .hitherto-content :is(h1, h2, h3, h4, h5, h6) {
-  margin: 1.4em 0 0.7em;
   margin-block: 1.4em 0.7em;
   margin-inline: 0;
   font-size: 1em;
+  line-height: min(var(--line-height), 1.3);
   text-indent: 0;
   hyphens: manual;
   break-inside: avoid;
@@ -49,6 +49,14 @@
   margin-block: 1.5em 1.1em;
   font-size: 1.25em;
   text-align: center;
+}
+
+.hitherto-content :is(h1, h2, h3) {
+  overflow-wrap: normal;
+}
+
+.hitherto-content [data-verse-lines] > div {
+  text-indent: 1.5em hanging;
 }
 
 .hitherto-content h3 {
@@ -103,6 +111,7 @@
 }
 
 .hitherto-content :is(pre, code, kbd, samp) {
+  font-family: ui-monospace, Menlo, monospace;
   font-size: 0.85em;
   hyphens: manual;
   tab-size: 2;
@@ -112,8 +121,22 @@
   font-size: inherit;
 }
 
+/* A raised or lowered glyph must not push its line away from the others. */
+.hitherto-content :is(sub, sup, [data-noteref]) {
+  line-height: 0;
+}
+
 .hitherto-content :is(sub, sup) {
   font-size: 0.72em;
+}
+
+.hitherto-content [data-href] {
+  color: var(--accent);
+}
+
+.hitherto-content mark {
+  background: color-mix(in srgb, var(--text) 12%, transparent);
+  color: inherit;
 }
 
 .hitherto-content math[display='block'] {

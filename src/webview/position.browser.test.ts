@@ -1,0 +1,120 @@
+import {
+  createParagraphs,
+  createSvgImage,
+  describeBook,
+  removeWhitespace,
+} from './testing/sampleContent';
+import { useReader } from './testing/useReader';
+
+const openBook = useReader();
+const LONG_BOOK = describeBook(createParagraphs(40));
+const ILLUSTRATED_BOOK = {
+  ...describeBook(`<img src="plate.svg" alt="A plate"/>${createParagraphs(40)}`),
+  entries: { 'OEBPS/plate.svg': createSvgImage(300, 500) },
+};
+
+async function listVisibleOffsets(reader) {
+  return (await reader.listVisibleCharacters()).map(({ textOffset }) => textOffset);
+}
+
+async function turnTwoPages(reader) {
+  await reader.turnPage();
+  await reader.turnPage();
+  return (await reader.getPosition()).visibleRange.start;
+}
+
+test('shows the same page after stepping the font size 12 -> 28 -> 12', async () => {
+  const reader = await openBook(LONG_BOOK, { appearance: { fontSize: 12 } });
+  await reader.turnPage();
+  const expectedText = await reader.getVisibleText();
+
+  for (const fontSize of [16, 20, 24, 28, 24, 20, 16, 12]) await reader.setAppearance({ fontSize });
+
+  expect(await reader.getVisibleText()).toBe(expectedText);
+});
+
+test.each([{ fontSize: 28 }, { font: 'inter' }, { font: 'atkinson' }, { lineHeight: 1.2 }])(
+  'keeps the first word on the page after the appearance changes to %j',
+  async (appearance) => {
+    const reader = await openBook(LONG_BOOK);
+    const textOffset = await turnTwoPages(reader);
+
+    await reader.setAppearance(appearance);
+
+    expect(await listVisibleOffsets(reader)).toContain(textOffset);
+  },
+);
+
+test('reports a font size change as layout, which leaves the stored cfi unchanged', async () => {
+  const reader = await openBook(LONG_BOOK, { target: 2000 });
+
+  await reader.setAppearance({ fontSize: 28 });
+
+  const causes = (await reader.getMessages('pageChanged')).map(({ cause }) => cause);
+  expect(new Set(causes.slice(1))).toEqual(new Set(['layout']));
+});
+
+test('keeps the first word on the page after a rotation', async () => {
+  const reader = await openBook(LONG_BOOK);
+  const textOffset = await turnTwoPages(reader);
+
+  await reader.resize({ width: 844, height: 300 });
+
+  expect(await listVisibleOffsets(reader)).toContain(textOffset);
+});
+
+test('reopens the saved page with a non-default font once its images have loaded', async () => {
+  const appearance = { font: 'atkinson', fontSize: 23 };
+  const firstReader = await openBook(ILLUSTRATED_BOOK, { appearance });
+  await firstReader.sendImages();
+  await firstReader.turnPage();
+  const cfi = firstReader.chapter.convertOffsetToCfi(await turnTwoPages(firstReader));
+
+  const target = firstReader.chapter.convertCfiToOffset(cfi);
+  const secondReader = await openBook(ILLUSTRATED_BOOK, { appearance, target });
+  await secondReader.sendImages();
+
+  expect(await secondReader.getVisibleText()).toBe(await firstReader.getVisibleText());
+});
+
+test('shows text before any image has arrived', async () => {
+  const reader = await openBook(ILLUSTRATED_BOOK);
+
+  expect(await reader.getVisibleText()).toContain('Entry1of');
+  expect(await reader.getLastMessage('imagesRequested')).toMatchObject({
+    imagePaths: reader.chapter.imagePaths,
+  });
+});
+
+test('reopens an image-only page from its visibleRange', async () => {
+  const plates = [1, 2, 3].map(() => '<div><img src="plate.svg" alt=""/></div>').join('\n');
+  const book = { ...ILLUSTRATED_BOOK, ...describeBook(plates + createParagraphs(9)) };
+  const firstReader = await openBook(book);
+  await firstReader.sendImages();
+  await firstReader.turnPage();
+  const { visibleRange } = await firstReader.getPosition();
+
+  const secondReader = await openBook(book, { target: visibleRange.start });
+  await secondReader.sendImages();
+
+  expect(await secondReader.getPosition()).toMatchObject({ pageIndex: 1 });
+});
+
+test('reports as visibleRange exactly the text that each page shows', async () => {
+  const reader = await openBook(LONG_BOOK);
+
+  for (const { visibleRange, characters } of await reader.listPages()) {
+    const reportedText = reader.chapter.text.slice(visibleRange.start, visibleRange.end);
+    expect(characters.map(({ character }) => character).join('')).toBe(
+      removeWhitespace(reportedText),
+    );
+  }
+});
+
+test("ends the last page's visibleRange at the text's length", async () => {
+  const reader = await openBook(LONG_BOOK, { target: 'end' });
+
+  const { visibleRange, pageIndex, pageCount } = await reader.getPosition();
+
+  expect([visibleRange.end, pageIndex]).toEqual([reader.chapter.text.length, pageCount - 1]);
+});
