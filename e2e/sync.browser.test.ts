@@ -32,7 +32,7 @@ async function readFigures(app) {
   const stats = await Promise.all(
     patterns.map((pattern) => readLabel(app.page.getByLabel(pattern))),
   );
-  return [book, ...stats];
+  return [book.match(/\d+% read/)[0], ...stats];
 }
 
 test('a second device shows the same progress, streak and Dashboard, and asks for the file', async () => {

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { integer, noBias, sample } from 'fast-check';
-
 import { COLLECTION_NAMES } from '@contracts/collections';
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 
@@ -18,6 +16,7 @@ import {
 
 import { synchronizeRecords } from '../../../../functions/src/sync/synchronizeRecords';
 import { synchronize } from '../synchronize';
+import { createRandom } from './createRandom';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSETS_MS = [0, -3 * DAY_MS, 400 * DAY_MS];
@@ -26,16 +25,6 @@ const PROBABILITIES = { sync: 0.12, restart: 0.03, fault: 0.12, editDuringReques
 class NetworkFault extends Error {}
 
 const copyAsJson = (value) => value && JSON.parse(JSON.stringify(value));
-
-function createRandom(seed) {
-  const values = sample(noBias(integer({ min: 0, max: 999_999 })), { seed, numRuns: 30_000 });
-  const getInteger = (count) => values.pop() % count;
-  return {
-    getInteger,
-    pick: (options) => options[getInteger(options.length)],
-    isDue: (probability) => getInteger(1_000) < probability * 1_000,
-  };
-}
 
 /** Returns `[collection, id, apply]`. `apply` always changes the record, in memory at once. */
 function chooseEdit(device, random, { bookIds, annotationIds }, editIndex) {
@@ -68,7 +57,7 @@ function chooseEdit(device, random, { bookIds, annotationIds }, editIndex) {
   ]);
 }
 
-async function readState(device, bookIds, editedKeys) {
+export async function readState(device, bookIds, editedKeys = []) {
   const state = {};
   for (const name of COLLECTION_NAMES) {
     const collection = device.storage[name];
