@@ -10,16 +10,8 @@ import type { ActiveTransfer } from './transfers';
 
 const PHASE_LABELS = { downloading: 'Downloading', importing: 'Importing' };
 
-interface TransferProgressProps {
-  transfer: ActiveTransfer;
-  /** Replaces the name of the phase. */
-  label?: string;
-}
-
-export function TransferProgress({
-  transfer: { status, percent, cancel },
-  label = PHASE_LABELS[status],
-}: TransferProgressProps) {
+export function TransferProgress({ transfer }: { transfer: ActiveTransfer }) {
+  const { status, percent, cancel, label = PHASE_LABELS[status] } = transfer;
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-2">

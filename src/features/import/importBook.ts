@@ -11,18 +11,15 @@ import { loadChapters } from '@/storage/chapters';
 
 import { enqueueFileTask, getFileKey } from './fileCleanup';
 import { ImportError } from './ImportError';
-import { storeBook } from './storeBook';
+import { storeBook, type ProgressOptions } from './storeBook';
 import { throwIfAborted } from './throwIfAborted';
 
 /** The share of the reported progress that parsing takes; writing the files takes the rest. */
 const PARSE_SHARE = 0.8;
 
-export interface ImportOptions {
+export interface ImportOptions extends ProgressOptions {
   /** The catalogue's id of a downloaded file. */
   sourceId?: string;
-  signal?: AbortSignal;
-  /** `fraction` is from 0 to 1. */
-  onProgress?(fraction: number): void;
 }
 
 export interface ImportResult {
@@ -123,7 +120,7 @@ function parseFile(bytes: Uint8Array, { name }: SourceFile, { signal, onProgress
   });
 }
 
-function getStoreOptions({ signal, onProgress }: ImportOptions): ImportOptions {
+function getStoreOptions({ signal, onProgress }: ImportOptions): ProgressOptions {
   return {
     signal,
     onProgress: (fraction) => onProgress?.(PARSE_SHARE + fraction * (1 - PARSE_SHARE)),

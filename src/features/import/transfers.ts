@@ -9,6 +9,8 @@ export interface ActiveTransfer {
   status: TransferPhase;
   /** Progress of the current phase, from 0 to 100. */
   percent: number;
+  /** Shown in place of the name of the phase. */
+  label?: string;
   cancel(): void;
 }
 
@@ -16,7 +18,7 @@ export type Transfer = ActiveTransfer | { status: 'failed'; message: string };
 
 export interface TransferContext {
   signal: AbortSignal;
-  reportProgress(phase: TransferPhase, fraction: number): void;
+  reportProgress(phase: TransferPhase, fraction: number, label?: string): void;
 }
 
 /** Outside React, so that a download continues, and shows again, after its screen was closed. */
@@ -29,6 +31,10 @@ export function useTransfer(key: string): Transfer | undefined {
 
 export function isTransferActive(transfer: Transfer | undefined): transfer is ActiveTransfer {
   return transfer !== undefined && transfer.status !== 'failed';
+}
+
+export function useIsTransferActive(key: string): boolean {
+  return useTransferStore((transfers) => isTransferActive(transfers[key]));
 }
 
 /** Publishes the progress or failure of `task` under `key`. Ignores a second start. Never rejects. */
@@ -51,8 +57,8 @@ export async function runTransfer(
     controller.abort();
   }
 
-  function reportProgress(status: TransferPhase, fraction: number): void {
-    publish({ status, percent: fraction * 100, cancel });
+  function reportProgress(status: TransferPhase, fraction: number, label?: string): void {
+    publish({ status, percent: fraction * 100, label, cancel });
   }
 
   try {

@@ -122,7 +122,8 @@ describe('importing', () => {
     app.services.bookStore.setMode('slow');
     await importFiles(app, file);
     await pressButton('Cancel');
-    await screen.findByText(EMPTY_MESSAGE);
+    await waitFor(() => expect(file.isDiscarded).toBe(true));
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
     expect(app.services.bookStore.getKeys()).toEqual([]);
   });
 

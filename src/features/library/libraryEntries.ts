@@ -16,9 +16,10 @@ function getSortableTitle({ title }: Book): string {
 
 /** Ignores a leading article, as a bookshop does. */
 export function sortBooksByTitle(books: readonly Book[]): Book[] {
-  return [...books].sort((first, second) =>
-    titleCollator.compare(getSortableTitle(first), getSortableTitle(second)),
-  );
+  return books
+    .map((book) => ({ book, title: getSortableTitle(book) }))
+    .sort((first, second) => titleCollator.compare(first.title, second.title))
+    .map(({ book }) => book);
 }
 
 export function getPercentRead({ book, position }: LibraryEntry): number {
@@ -38,7 +39,10 @@ function getProgressRank(entry: LibraryEntry): number {
 export function sortEntries(entriesByTitle: LibraryEntry[], sort: LibrarySort): LibraryEntry[] {
   if (sort === 'title') return entriesByTitle;
   const getRank = sort === 'recent' ? getLastActivityTime : getProgressRank;
-  return [...entriesByTitle].sort((first, second) => getRank(second) - getRank(first));
+  return entriesByTitle
+    .map((entry) => ({ entry, rank: getRank(entry) }))
+    .sort((first, second) => second.rank - first.rank)
+    .map(({ entry }) => entry);
 }
 
 function normaliseText(text: string): string {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Book } from '@contracts/book';
@@ -13,8 +14,12 @@ import { BookOverview } from './BookOverview';
 import { ChapterList } from './ChapterList';
 import { DeleteBookButton } from './DeleteBookButton';
 
+/** The scroll offset at which the title beside the cover has left the screen. */
+const TITLE_OFFSET = 140;
+
 export function BookDetailsScreen({ book }: { book: Book }) {
   const chapters = useChapters(book.id);
+  const [isTitleScrolledOut, setIsTitleScrolledOut] = useState(false);
   const backdrop = (
     <View className="absolute inset-x-0 top-0 h-96">
       <CoverBackdrop book={book} isFaded />
@@ -22,11 +27,15 @@ export function BookDetailsScreen({ book }: { book: Book }) {
   );
   return (
     <Screen tint="none" backdrop={backdrop}>
-      <StackHeader action={<DeleteBookButton book={book} />} />
+      <StackHeader
+        title={isTitleScrolledOut ? book.title : undefined}
+        action={<DeleteBookButton book={book} />}
+      />
       {chapters ? (
         <ChapterList
           book={book}
           chapters={chapters}
+          onScroll={(offsetY) => setIsTitleScrolledOut(offsetY > TITLE_OFFSET)}
           header={<BookDetailsHeader book={book} chapters={chapters} />}
         />
       ) : (

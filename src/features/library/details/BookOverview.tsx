@@ -55,7 +55,8 @@ export function BookOverview({ book }: { book: Book }) {
         </Text>
         {chapters ? (
           <Text className="text-xs text-foreground/75">
-            {formatReadCount(chapters)} · {formatTimeLeft(chapters)}
+            {/* No-break spaces make a long line wrap before the time, not inside it. */}
+            {formatReadCount(chapters)} · {formatTimeLeft(chapters).replaceAll(' ', '\u00a0')}
           </Text>
         ) : (
           <Skeleton className="h-4 w-4/5" />

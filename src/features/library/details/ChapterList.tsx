@@ -28,9 +28,10 @@ interface ChapterListProps {
   book: Book;
   chapters: Chapter[];
   header: ReactElement;
+  onScroll(offsetY: number): void;
 }
 
-export function ChapterList({ book, chapters, header }: ChapterListProps) {
+export function ChapterList({ book, chapters, header, onScroll }: ChapterListProps) {
   const position = useRecord(useAccount().storage.positions, book.id);
   const wordsPerMinute = useReadingPace();
   const paddingBottom = useBottomPadding();
@@ -70,6 +71,7 @@ export function ChapterList({ book, chapters, header }: ChapterListProps) {
         // The default would keep the rows that the expander reveals above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
         ListHeaderComponent={header}
       />
       {selectedChapter && (

@@ -6,8 +6,6 @@ import { getBodyChapters } from '@/features/books/progress';
 /** The number of chapters that show above the current one when Book details opens. */
 const CONTEXT_CHAPTER_COUNT = 2;
 
-const KINDS: ChapterKind[] = ['frontMatter', 'body', 'backMatter'];
-
 export type ChapterListItem =
   | { type: 'expander'; key: string; label: string }
   | { type: 'heading'; key: string; kind: ChapterKind }
@@ -15,12 +13,12 @@ export type ChapterListItem =
 
 /** The `index` of the first chapter to show, so that the current one is in view without scrolling. */
 export function findFirstVisibleIndex(chapters: Chapter[], current: Chapter | undefined): number {
-  if (!current || current.kind === 'frontMatter') return 0;
+  if (!current) return 0;
   const earlierChapters = getBodyChapters(chapters).filter(({ index }) => index < current.index);
   return (earlierChapters.slice(-CONTEXT_CHAPTER_COUNT)[0] ?? current).index;
 }
 
-/** Groups chapters by kind. One expander replaces those before `firstVisibleIndex`. */
+/** Adds a heading where the kind changes. One expander replaces all before `firstVisibleIndex`. */
 export function createChapterListItems(
   chapters: Chapter[],
   firstVisibleIndex: number,
@@ -31,13 +29,13 @@ export function createChapterListItems(
     items.push({ type: 'expander', key: 'expander', label: describeHidden(hiddenChapters) });
   }
 
-  const visibleChapters = chapters.slice(hiddenChapters.length);
-  for (const kind of KINDS) {
-    const group = visibleChapters.filter((chapter) => chapter.kind === kind);
-    // The screen's own "Chapters" heading is enough, unless front matter comes between.
-    const needsHeading = kind !== 'body' || items.some(({ type }) => type === 'heading');
-    if (group.length > 0 && needsHeading) items.push({ type: 'heading', key: kind, kind });
-    for (const chapter of group) items.push({ type: 'chapter', key: chapter.id, chapter });
+  // The screen's own "Chapters" heading serves the first run of body chapters.
+  let previousKind: ChapterKind = 'body';
+  for (const chapter of chapters.slice(hiddenChapters.length)) {
+    const { id, kind } = chapter;
+    if (kind !== previousKind) items.push({ type: 'heading', key: `heading/${id}`, kind });
+    items.push({ type: 'chapter', key: id, chapter });
+    previousKind = kind;
   }
   return items;
 }

@@ -12,15 +12,11 @@ import { Text } from '@/components/Text';
 
 import { openReader } from '../bookRoutes';
 import { LibraryBookCover } from '../LibraryBookCover';
-import type { FileOutcome } from './useFileImport';
+import { isNewBook, type FileOutcome } from './importFiles';
 
 interface ImportReportProps {
   outcomes: FileOutcome[];
   onClose(): void;
-}
-
-export function isNewBook(outcome: FileOutcome): outcome is FileOutcome & { book: Book } {
-  return 'book' in outcome && !outcome.isDuplicate;
 }
 
 /** A dialog for one file that was not added, or a sheet with the outcome of each of several. */

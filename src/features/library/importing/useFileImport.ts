@@ -1,61 +1,56 @@
+import { useIsFocused } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
 
-import { hideToast } from '@/components/overlay/Toast';
+import { playLightHaptic } from '@/components/haptics';
+import { hideToast, showToast } from '@/components/overlay/Toast';
 import { removeOrphanFiles } from '@/features/import/fileCleanup';
-import { importBook, type ImportResult } from '@/features/import/importBook';
-import { describeImportError } from '@/features/import/ImportError';
-import type { ActiveTransfer } from '@/features/import/transfers';
-import type { SourceFile } from '@/services/services';
+import { runTransfer, useIsTransferActive } from '@/features/import/transfers';
 import { useAccount } from '@/storage/AccountContext';
 
+import { openReader } from '../bookRoutes';
+import { importFiles, isNewBook, type FileOutcome } from './importFiles';
 import { pickEpubFiles } from './pickEpubFiles';
 
-export type FileOutcome = { fileName: string } & (ImportResult | { errorMessage: string });
-
-interface ImportProgress {
-  label: string;
-  transfer: ActiveTransfer;
-}
-
-function formatProgressLabel(file: SourceFile, fileIndex: number, fileCount: number): string {
-  return fileCount === 1
-    ? `Importing ${file.name}`
-    : `${fileIndex + 1} of ${fileCount} · ${file.name}`;
-}
-
-/** Picks files and imports them in turn. `onComplete` omits the files that were cancelled. */
-export function useFileImport(onComplete: (outcomes: FileOutcome[]) => void) {
+/** The Library's Import action. One added book gets a toast; any other result gets a report. */
+export function useFileImport() {
   const account = useAccount();
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const transferKey = `${account.user.id}/pickedFiles`;
+  const isImporting = useIsTransferActive(transferKey);
+  const isFocused = useIsFocused();
+  const [reportedOutcomes, setReportedOutcomes] = useState<FileOutcome[]>([]);
 
   useEffect(() => void removeOrphanFiles(account), [account]);
+  // The toast must not cover the book that is opened next.
+  useEffect(() => (isFocused ? hideToast : undefined), [isFocused]);
 
-  async function importPickedFiles(): Promise<void> {
-    hideToast();
-    const files = await pickEpubFiles(account);
-    const controller = new AbortController();
-    const { signal } = controller;
-    const cancel = () => controller.abort();
-    const outcomes: FileOutcome[] = [];
-
-    for (const [fileIndex, file] of files.entries()) {
-      const label = formatProgressLabel(file, fileIndex, files.length);
-      const onProgress = (fraction: number) => {
-        const percent = ((fileIndex + fraction) / files.length) * 100;
-        setProgress({ label, transfer: { status: 'importing', percent, cancel } });
-      };
-      onProgress(0);
-      try {
-        const result = await importBook(account, file, { signal, onProgress });
-        outcomes.push({ fileName: file.name, ...result });
-      } catch (error) {
-        if (signal.aborted) continue;
-        outcomes.push({ fileName: file.name, errorMessage: describeImportError(error) });
-      }
-    }
-    setProgress(null);
-    onComplete(outcomes);
+  function reportOutcomes(outcomes: FileOutcome[]): void {
+    const addedBook = outcomes.find(isNewBook)?.book;
+    if (addedBook) playLightHaptic();
+    if (!addedBook || outcomes.length > 1) return setReportedOutcomes(outcomes);
+    showToast({
+      icon: Check,
+      iconColor: 'accent-text',
+      message: 'Added to your library',
+      action: { label: 'Read now', onPress: () => openReader(addedBook.id) },
+    });
   }
 
-  return { progress, importPickedFiles };
+  async function startImport(): Promise<void> {
+    hideToast();
+    const files = await pickEpubFiles(account);
+    if (files.length === 0) return;
+    await runTransfer(transferKey, 'importing', (context) =>
+      importFiles(account, files, context).then(reportOutcomes),
+    );
+  }
+
+  return {
+    transferKey,
+    isImporting,
+    startImport,
+    // An import can end while a book is open; its report waits until the reader returns.
+    reportedOutcomes: isFocused ? reportedOutcomes : [],
+    closeReport: () => setReportedOutcomes([]),
+  };
 }
