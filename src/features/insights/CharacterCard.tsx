@@ -63,6 +63,7 @@ export function CharacterCard(props: CharacterCardProps) {
   const { name, aliases, role, description, firstChapter } = props.character;
   const color = usePalette()[ROLES[role].colorName];
   const [initial] = name;
+  const otherNames = aliases.filter((alias) => !name.includes(alias));
   return (
     <Card className="mb-3 gap-3">
       <View className="flex-row items-center gap-3">
@@ -76,8 +77,8 @@ export function CharacterCard(props: CharacterCardProps) {
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="label" className="shrink">
+          <View className="flex-row items-start gap-2">
+            <Text variant="label" className="flex-1">
               {name}
             </Text>
             <Badge label={ROLES[role].label} color={color} />
@@ -90,7 +91,7 @@ export function CharacterCard(props: CharacterCardProps) {
       <Text variant="prose" className="text-[15px] leading-[23px]">
         {convertMarkdownToPlainText(description)}
       </Text>
-      {aliases.length > 0 && <Text variant="caption">Also called {aliases.join(', ')}</Text>}
+      {otherNames.length > 0 && <Text variant="caption">Also called {otherNames.join(', ')}</Text>}
       <PresenceStrip {...props} color={color} />
     </Card>
   );

@@ -2,12 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AI_HANDLERS, failWith, holdResponses } from '@/features/summaries/testing/aiHandlers';
 import { createCharacter, createInsight } from '@/features/summaries/testing/aiRecords';
-import {
-  countAiRequests,
-  pressButton,
-  renderBookScreen,
-} from '@/features/summaries/testing/renderBookScreen';
+import { countAiRequests, renderBookScreen } from '@/features/summaries/testing/renderBookScreen';
 import { updateChapters } from '@/storage/chapters';
+import { pressButton } from '@/testing/pressButton';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 
 const BOOK_WITH_INSIGHTS = { summarisedCount: 2, hasResults: true };

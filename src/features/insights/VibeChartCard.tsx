@@ -18,9 +18,9 @@ import { getChapterLabel } from '@/features/summaries/planning/chapterLabels';
 import { ToneBadge } from '@/features/summaries/ToneBadge';
 import { TONES } from '@/features/summaries/tones';
 
-export const INTENSITY_LEVELS = [1, 2, 3, 4, 5];
+import { CHAPTER_SERIES_ID, createVibeSeries, hasTrendLine } from './vibeSeries';
 
-const SERIES_ID = 'intensity';
+export const INTENSITY_LEVELS = [1, 2, 3, 4, 5];
 
 interface VibeChartCardProps {
   /** In reading order. */
@@ -32,15 +32,10 @@ interface VibeChartCardProps {
 export function VibeChartCard({ vibes, bodyChapters, onOpenSummary }: VibeChartCardProps) {
   const palette = usePalette();
   const [chosenIndex, setChosenIndex] = useState(Infinity);
-  const series = useMemo(() => {
-    const ordinals = new Map(bodyChapters.map(({ index }, rowIndex) => [index, rowIndex + 1]));
-    const points = vibes.map(({ chapterIndex, tone, intensity }) => ({
-      x: ordinals.get(chapterIndex) ?? 0,
-      y: intensity,
-      color: TONES[tone].color,
-    }));
-    return [{ id: SERIES_ID, color: palette.ai, hasArea: true, points }];
-  }, [vibes, bodyChapters, palette]);
+  const series = useMemo(
+    () => createVibeSeries(vibes, bodyChapters, palette.ai),
+    [vibes, bodyChapters, palette],
+  );
 
   const pointIndex = Math.min(chosenIndex, vibes.length - 1);
   const vibe = vibes[pointIndex];
@@ -68,10 +63,13 @@ export function VibeChartCard({ vibes, bodyChapters, onOpenSummary }: VibeChartC
         formatX={String}
         formatY={String}
         label={`Intensity of ${formatCount(vibes.length, 'chapter')}, from 1 to 5`}
-        selection={{ seriesId: SERIES_ID, pointIndex }}
+        selection={{ seriesId: CHAPTER_SERIES_ID, pointIndex }}
         selectionLabel={`${chapterLabel}. ${tone.label}. ${intensityLabel}`}
         onSelect={setChosenIndex}
       />
+      {hasTrendLine(vibes) && (
+        <Text variant="caption">Each dot is a chapter. The line averages nearby chapters.</Text>
+      )}
       <View className="flex-row flex-wrap gap-1.5">
         {[...new Set(vibes.map((item) => item.tone))].map((toneName) => (
           <ToneBadge key={toneName} tone={toneName} />

@@ -5,13 +5,14 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { setHasBookFile } from '@/storage/bookFiles';
 import { updateChapters } from '@/storage/chapters';
 import { createPositionFields } from '@/storage/testing/testRecords';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 
 import { addReadBook } from './testing/addReadBook';
 import { AI_HANDLERS, failChapters, failWith, holdResponses } from './testing/aiHandlers';
 import { createChapterSummary, createStory } from './testing/aiRecords';
-import { countAiRequests, pressButton, renderBookScreen } from './testing/renderBookScreen';
+import { countAiRequests, renderBookScreen } from './testing/renderBookScreen';
 
 jest.mock('expo-keep-awake');
 

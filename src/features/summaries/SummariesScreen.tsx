@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import FileX from 'lucide-react-native/icons/file-x';
 import { View } from 'react-native';
 
@@ -58,7 +59,17 @@ export function SummariesScreen(props: SummariesScreenProps) {
           }
           header={
             <>
-              <StoryCard work={work} />
+              <StoryCard work={work}>
+                {plan.uptoChapter === null && hasFile && (
+                  <Button
+                    label="Open the book"
+                    variant="ai"
+                    icon={BookOpen}
+                    className="mt-1"
+                    onPress={() => router.push(`/book/${book.id}/read`)}
+                  />
+                )}
+              </StoryCard>
               {!hasFile && <MissingFileBanner bookId={book.id} />}
             </>
           }

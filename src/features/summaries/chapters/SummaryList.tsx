@@ -1,22 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useMemo, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Chapter } from '@contracts/chapter';
 
-import { Chip } from '@/components/Chip';
-import { formatCount } from '@/components/format';
 import { useBottomPadding } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { useAccount } from '@/storage/AccountContext';
 
 import { getChapterLabel } from '../planning/chapterLabels';
 import type { SummaryPlan } from '../planning/summaryPlan';
 import { ChapterActionsSheet } from './ChapterActionsSheet';
+import { ChaptersHeading } from './ChaptersHeading';
 import { countFoldedRows } from './listStart';
 import { LockedChapterRow } from './LockedChapterRow';
 import { ReadChapterRow } from './ReadChapterRow';
+
+/** The header is an item, so that the list keeps its visible rows still when the header's height changes. */
+type Item = 'header' | Chapter;
 
 interface SummaryListProps {
   bookId: string;
@@ -34,17 +34,26 @@ export function SummaryList(props: SummaryListProps) {
   const paddingBottom = useBottomPadding();
 
   const initialRowIndex = bodyChapters.findIndex(({ index }) => index === initialChapterIndex);
-  const [foldedRowCount, setFoldedRowCount] = useState(() =>
+  const [initialFoldedRowCount] = useState(() =>
     initialRowIndex < 0 ? countFoldedRows(plan, positions.get(bookId)) : 0,
   );
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const foldedRowCount = isUnfolded ? 0 : initialFoldedRowCount;
   const [expandedIndexes, setExpandedIndexes] = useState(
     initialChapterIndex === undefined ? [] : [initialChapterIndex],
   );
   const [actionsChapter, setActionsChapter] = useState<Chapter | null>(null);
-  const chapters = useMemo(
-    () => bodyChapters.slice(foldedRowCount),
+  const items = useMemo<Item[]>(
+    () => ['header', ...bodyChapters.slice(foldedRowCount)],
     [bodyChapters, foldedRowCount],
   );
+
+  // Unfolding shows the chapters just before the reader's position, not the start of the book.
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (isUnfolded)
+      void listRef.current?.scrollToIndex({ index: initialFoldedRowCount, viewPosition: 0.7 });
+  }, [isUnfolded, initialFoldedRowCount]);
 
   const isLocked = ({ index, isRead }: Chapter) => !isRead || index === heldBackIndex;
 
@@ -53,12 +62,13 @@ export function SummaryList(props: SummaryListProps) {
     setExpandedIndexes(isExpanded ? [...otherIndexes, chapterIndex] : otherIndexes);
   }
 
-  function renderChapter({ item: chapter }: { item: Chapter }) {
+  function renderChapter(chapter: Chapter) {
     const { index } = chapter;
+    const label = getChapterLabel(bodyChapters, index);
     if (isLocked(chapter)) {
       return (
         <LockedChapterRow
-          label={getChapterLabel(bodyChapters, index)}
+          label={label}
           isHeldBack={index === heldBackIndex}
           onPress={() => setActionsChapter(chapter)}
         />
@@ -68,6 +78,7 @@ export function SummaryList(props: SummaryListProps) {
     return (
       <ReadChapterRow
         chapter={chapter}
+        label={label}
         summary={chapterSummaries.get(index)}
         isExpanded={isExpanded}
         onToggle={() => setExpanded(index, !isExpanded)}
@@ -80,34 +91,34 @@ export function SummaryList(props: SummaryListProps) {
     );
   }
 
+  function renderHeader() {
+    return (
+      <View className="gap-3">
+        {header}
+        <ChaptersHeading
+          foldedRowCount={foldedRowCount}
+          hasReadChapter={plan.readIndexes.size > 0}
+          onUnfold={() => setIsUnfolded(true)}
+        />
+      </View>
+    );
+  }
+
+  function getItemType(item: Item): string {
+    if (item === 'header') return item;
+    return isLocked(item) ? 'locked' : 'read';
+  }
+
   return (
     <>
       <FlashList
-        data={chapters}
-        renderItem={renderChapter}
-        keyExtractor={({ id }) => id}
-        getItemType={(chapter) => (isLocked(chapter) ? 'locked' : 'read')}
-        initialScrollIndex={initialRowIndex < 0 ? undefined : initialRowIndex}
+        ref={listRef}
+        data={items}
+        renderItem={({ item }) => (item === 'header' ? renderHeader() : renderChapter(item))}
+        keyExtractor={(item) => (item === 'header' ? item : item.id)}
+        getItemType={getItemType}
+        initialScrollIndex={initialRowIndex < 0 ? undefined : initialRowIndex + 1}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
-        ListHeaderComponent={
-          <View className="gap-3">
-            {header}
-            <View className="mb-1 min-h-11 flex-row items-center justify-between gap-3">
-              <Text variant="heading" role="heading">
-                Chapters
-              </Text>
-              {foldedRowCount > 0 && (
-                <Chip
-                  icon={ChevronsUpDown}
-                  iconColor="secondary"
-                  label={`Show ${foldedRowCount} earlier`}
-                  accessibilityLabel={`Show ${formatCount(foldedRowCount, 'earlier chapter')}`}
-                  onPress={() => setFoldedRowCount(0)}
-                />
-              )}
-            </View>
-          </View>
-        }
       />
       {actionsChapter && (
         <ChapterActionsSheet

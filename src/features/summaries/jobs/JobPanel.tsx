@@ -28,10 +28,11 @@ interface JobPanelProps {
 function JobProgress({ job, target, plan, runner }: JobPanelProps) {
   const palette = usePalette();
   const missingCount = plan.missingIndexes.length;
-  const totalCount = job.completedCount + missingCount;
+  const totalCount = Math.max(job.chapterCount, missingCount);
+  const completedCount = totalCount - missingCount;
   const label =
     missingCount > 0
-      ? `Summarising ${job.completedCount + 1} of ${totalCount}`
+      ? `Summarising ${completedCount + 1} of ${totalCount}`
       : FINAL_STEP_LABELS[target];
   return (
     <View className="gap-2">
@@ -47,7 +48,7 @@ function JobProgress({ job, target, plan, runner }: JobPanelProps) {
         color="ai"
         className="mt-1 h-1.5"
         // The final request counts as one more step.
-        percent={(100 * (job.completedCount + 0.5)) / (totalCount + 1)}
+        percent={(100 * (completedCount + 0.5)) / (totalCount + 1)}
       />
       <Text variant="caption">You can keep reading while this runs.</Text>
     </View>
@@ -108,7 +109,13 @@ function FailureNotice({ failure, ...props }: JobPanelProps & { failure: JobFail
 
 /** The progress of a job, or why it stopped and what the reader can do. */
 export function JobPanel(props: JobPanelProps) {
-  const { job } = props;
-  if (job.status === 'failed') return <FailureNotice {...props} failure={job.failure} />;
+  const { job, plan } = props;
+  if (job.status === 'failed') {
+    // A failed chapter can be summarised from its row, or marked unread, while the job is stopped.
+    const chapterIndexes = job.failure.chapterIndexes.filter((index) =>
+      plan.missingIndexes.includes(index),
+    );
+    return <FailureNotice {...props} failure={{ ...job.failure, chapterIndexes }} />;
+  }
   return job.status === 'running' ? <JobProgress {...props} /> : <WaitingNotice {...props} />;
 }

@@ -67,7 +67,6 @@ export function createBookRunner(account: Account, bookId: string) {
       getMissingIndexes: () => getPlan().missingIndexes,
       async summariseChapter(chapterIndex) {
         const errorCode = await joinChapterRequest(chapterIndex);
-        if (!errorCode) updateJob((job) => ({ ...job, completedCount: job.completedCount + 1 }));
         // The job reports this itself and resumes, so the chapter's row shows no error.
         if (errorCode === 'offline') setChapterRequest(chapterIndex, undefined);
         return errorCode;
@@ -121,12 +120,13 @@ export function createBookRunner(account: Account, bookId: string) {
 
   /** Adds `target` to the running job, or starts a job. Does not wait for a job that is running. */
   async function startJob(target: Target, replacesCreatedAt?: number): Promise<void> {
+    await loadPlanRecords(account, bookId);
     const job = getJob();
     const activeJob = job?.status === 'failed' ? null : job;
     const pendingJob = {
       targets: [...new Set([...(activeJob?.targets ?? []), target])],
       replacesCreatedAt: replacesCreatedAt ?? activeJob?.replacesCreatedAt,
-      completedCount: activeJob?.completedCount ?? 0,
+      chapterCount: activeJob?.chapterCount ?? getPlan().missingIndexes.length,
     };
     if (job?.status === 'running') store.setState({ job: { ...job, ...pendingJob } });
     else await runJob(pendingJob);
@@ -150,6 +150,10 @@ export function createBookRunner(account: Account, bookId: string) {
       if (!isPermitted()) return;
       const summary = getPlan().chapterSummaries.get(chapterIndex);
       await joinChapterRequest(chapterIndex, summary?.createdAt);
+
+      const job = getJob();
+      const isBlockedByChapters = job?.status === 'failed' && job.failure.chapterIndexes.length > 0;
+      if (isBlockedByChapters && getPlan().missingIndexes.length === 0) await resumeJob();
     },
 
     async continueWithoutFailedChapters(): Promise<void> {

@@ -206,10 +206,10 @@ describe('stopping a job', () => {
 
 describe('resuming a job', () => {
   it('continues after a restart without repeating a finished chapter', async () => {
-    const { account, bookId, held, stopRunner, getJob, getSentIndexes } = await startHeldJob();
+    const { account, bookId, held, stopRunner, getPlan, getSentIndexes } = await startHeldJob();
     const [finishedIndex] = getSentIndexes();
     held.releaseRequest();
-    await waitUntil(() => getJob().completedCount === 1);
+    await waitUntil(() => getPlan().chapterSummaries.size === 1);
     stopRunner();
     held.releaseAll();
 
@@ -271,6 +271,14 @@ describe('a failure during a job', () => {
     await runner.resumeJob();
 
     expect(getSentIndexes().slice(3)).toEqual([1]);
+  });
+
+  it('completes once the failed chapter is summarised on its own', async () => {
+    const { runner, getPlan } = await runWithFailedChapter();
+
+    await runner.summariseChapter(1);
+
+    expect(getPlan().statuses.story).toBe('current');
   });
 
   it('continues without the failed chapter', async () => {

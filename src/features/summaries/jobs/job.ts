@@ -11,8 +11,8 @@ const pendingJobSchema = z.object({
   targets: z.array(z.enum(['story', 'insights'])),
   /** The version of Story so far to regenerate. */
   replacesCreatedAt: timestampSchema.optional(),
-  /** Chapters summarised so far, which keeps the progress steady across a restart. */
-  completedCount: z.number().int().nonnegative(),
+  /** The chapters that were missing at the start, which keeps progress steady across a restart. */
+  chapterCount: z.number().int().nonnegative(),
 });
 export type PendingJob = z.infer<typeof pendingJobSchema>;
 

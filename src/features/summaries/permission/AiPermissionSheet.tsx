@@ -58,8 +58,8 @@ export function AiPermissionSheet({ onAllow, onDecline, onClose }: AiPermissionS
           message="Hitherto keeps the results in your account until you delete the book or your data. It doesn't keep the chapter text."
         />
         <Text variant="caption">
-          AI can make mistakes, and may know a famous book already, so a spoiler is unlikely but
-          possible. You can switch AI off in Settings.
+          AI can make mistakes, and may know a famous book already, so a spoiler is possible. You
+          can switch AI off in Settings.
         </Text>
       </ScrollView>
       <View className="gap-1 px-5 pb-2 pt-2">

@@ -7,6 +7,8 @@ describe('getChapterLabel', () => {
     ['Chapter 14. The Death of Selden', 'Chapter 14'],
     ['Chapter Twenty-One: Found Out', 'Chapter Twenty-One'],
     ['Book Two: 1805 · Chapter I', 'Book Two · Chapter I'],
+    ['First Epilogue · Chapter IV', 'First Epilogue · Chapter IV'],
+    ['Prologue: A Death', 'Prologue'],
     ['Letter 4', 'Letter 4'],
     ['The Murderer Confesses', 'Chapter 2'],
     ['Act Violently', 'Chapter 2'],

@@ -6,8 +6,12 @@ const ROMAN_NUMERAL = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
 const NUMBER =
   `\\d+|${ROMAN_NUMERAL}|(?:twen|thir|for|fif|six|seven|eigh|nine)ty(?:[- ](?:${SMALL_NUMBER}))?|` +
   `(?:thir|four|fif|six|seven|eigh|nine)teen|ten|eleven|twelve|${SMALL_NUMBER}`;
-const NUMBERING_PATTERN = new RegExp(`^(?:${DIVISION}) (?:${NUMBER})(?=$|[\\s.:,—–])`, 'i');
-const TITLE_SEPARATOR = ' · ';
+const UNNUMBERED_DIVISION = '(?:first |second )?(?:prologue|epilogue)';
+const NUMBERING_PATTERN = new RegExp(
+  `^(?:(?:${DIVISION}) (?:${NUMBER})|${UNNUMBERED_DIVISION})(?=$|[\\s.:,—–])`,
+  'i',
+);
+export const TITLE_SEPARATOR = ' · ';
 const MAX_LISTED_RANGE_COUNT = 3;
 
 /**

@@ -1,23 +1,13 @@
 import { View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 
 import { ModelText } from '../ModelText';
 import { getChapterLabel } from '../planning/chapterLabels';
 import type { SummaryPlan } from '../planning/summaryPlan';
+import { ProseSkeleton } from '../ProseSkeleton';
 
 const SHOWN_CHAPTER_COUNT = 3;
-
-export function ProseSkeleton() {
-  return (
-    <View className="gap-2.5 py-1">
-      <Skeleton className="h-4 w-full" />
-      <Skeleton className="h-4 w-11/12" />
-      <Skeleton className="h-4 w-2/3" />
-    </View>
-  );
-}
 
 /** Gives the reader the most recent chapters while Story so far does not cover them. */
 export function LatestSummaries({ plan, isRunning }: { plan: SummaryPlan; isRunning: boolean }) {
@@ -26,7 +16,7 @@ export function LatestSummaries({ plan, isRunning }: { plan: SummaryPlan; isRunn
     .filter((index) => index > lastCoveredIndex)
     .filter(
       (index) =>
-        plan.chapterSummaries.has(index) || (isRunning && plan.missingIndexes.includes(index)),
+        plan.chapterSummaries.has(index) || (isRunning && !plan.omittedIndexes.includes(index)),
     )
     .slice(-SHOWN_CHAPTER_COUNT)
     .reverse();

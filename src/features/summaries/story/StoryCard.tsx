@@ -1,4 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -10,14 +11,12 @@ import { usePalette } from '@/components/theme/ThemeScope';
 import type { TargetWork } from '../jobs/useTargetWork';
 import { StoryContent, StoryExtentBadge } from './StoryContent';
 
-export function StoryCard({ work }: { work: TargetWork }) {
+/** `children` follow the story. */
+export function StoryCard({ work, children }: PropsWithChildren<{ work: TargetWork }>) {
   const palette = usePalette();
   return (
     <Card className="gap-3 rounded-[26px] border-ai/20 p-5">
-      <Gradient
-        direction="diagonal"
-        colors={[palette['ai-surface'], palette.surface, palette.surface]}
-      />
+      <Gradient direction="diagonal" colors={[palette['ai-surface'], palette.surface]} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="flex-row items-center gap-2">
           <Icon icon={Sparkles} color="ai" size={18} />
@@ -28,6 +27,7 @@ export function StoryCard({ work }: { work: TargetWork }) {
         <StoryExtentBadge plan={work.plan} />
       </View>
       <StoryContent work={work} />
+      {children}
     </Card>
   );
 }

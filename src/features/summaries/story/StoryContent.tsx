@@ -12,8 +12,9 @@ import type { TargetWork } from '../jobs/useTargetWork';
 import { ModelText } from '../ModelText';
 import { describeCoverage } from '../planning/coverage';
 import { getStoryChapterIndexes, type SummaryPlan } from '../planning/summaryPlan';
+import { ProseSkeleton } from '../ProseSkeleton';
 import { RegenerateButton } from '../RegenerateButton';
-import { LatestSummaries, ProseSkeleton } from './LatestSummaries';
+import { LatestSummaries } from './LatestSummaries';
 
 /** "Through Chapter XII", for the header above `StoryContent`. */
 export function StoryExtentBadge({ plan }: { plan: SummaryPlan | undefined }) {

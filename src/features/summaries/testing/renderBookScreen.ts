@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-
 import { renderApp } from '@/testing/renderApp';
 
 import { addReadBook } from './addReadBook';
@@ -22,11 +20,6 @@ export function renderBookScreen(route, { book, prepare, handlers, ...options } 
       return addedBook;
     },
   });
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export function countAiRequests(app) {
