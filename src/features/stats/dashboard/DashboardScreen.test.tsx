@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { ChartLabel } from '@/components/charts/ChartLabel';
 import { setChaptersRead } from '@/features/books/bookStatus';
 import { addTestBook } from '@/storage/testing/testRecords';
 import { renderApp } from '@/testing/renderApp';
@@ -65,4 +66,12 @@ it('lets a screen reader step through a book’s progress', async () => {
     nativeEvent: { actionName: 'decrement' },
   });
   expect(screen.getByText('12% on 9 March 2026')).toBeOnTheScreen();
+});
+
+it('labels the progress chart’s axis with dates', async () => {
+  await renderDashboard([createSessionOn('2026-02-03'), createSessionOn('2026-03-10')]);
+  const chart = screen.getByRole('slider');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
+  const labels = chart.findAllByType(ChartLabel).map(({ props }) => props.text);
+  expect(labels).toEqual(expect.arrayContaining(['2 Feb', '10 Mar']));
 });

@@ -47,7 +47,7 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
   );
 
   return (
-    <Card className="gap-1">
+    <Card className="gap-2">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <View
@@ -101,7 +101,7 @@ function GoalRing({ day, dailyGoalMin }: { day: ReadingDay; dailyGoalMin: number
         </View>
       ) : (
         <Text allowFontScaling={false} className="text-2xs text-secondary">
-          of {dailyGoalMin} min
+          {isCompact ? `of ${dailyGoalMin}` : `of ${dailyGoalMin} min`}
         </Text>
       )}
     </ProgressRing>
