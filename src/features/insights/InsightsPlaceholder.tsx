@@ -1,14 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Drama from 'lucide-react-native/icons/drama';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { useBottomPadding } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { TargetControls } from '@/features/summaries/jobs/TargetControls';
+import { PromptButton, TargetControls } from '@/features/summaries/jobs/TargetControls';
 import { describeTargetPrompt } from '@/features/summaries/jobs/targetPrompt';
 import type { TargetWork } from '@/features/summaries/jobs/useTargetWork';
 
@@ -42,14 +40,7 @@ export function InsightsPlaceholder({ work }: { work: TargetWork }) {
           title={prompt.title}
           message={prompt.message}
         >
-          {prompt.actionLabel !== undefined && (
-            <Button
-              label={prompt.actionLabel}
-              variant="ai"
-              icon={Sparkles}
-              onPress={work.startTarget}
-            />
-          )}
+          <PromptButton prompt={prompt} work={work} />
         </EmptyState>
       ) : (
         <View className="gap-3 px-5">

@@ -38,7 +38,7 @@ function JobProgress({ job, target, plan, runner }: JobPanelProps) {
     <View className="gap-2">
       <View className="flex-row items-center gap-3">
         <ActivityIndicator color={palette.ai} aria-hidden />
-        <Text variant="label" className="flex-1 tabular-nums">
+        <Text variant="label" className="flex-1" style={{ fontVariant: ['tabular-nums'] }}>
           {label}
         </Text>
         <Button label="Cancel" variant="secondary" size="compact" onPress={runner.cancelWork} />

@@ -6,8 +6,15 @@ import { Text } from '@/components/Text';
 
 import type { SummaryPlan } from '../planning/summaryPlan';
 import { JobPanel } from './JobPanel';
-import { describeTargetPrompt } from './targetPrompt';
+import { describeTargetPrompt, type TargetPrompt } from './targetPrompt';
 import type { TargetWork } from './useTargetWork';
+
+export function PromptButton({ prompt, work }: { prompt: TargetPrompt; work: TargetWork }) {
+  if (prompt.actionLabel === undefined) return null;
+  return (
+    <Button label={prompt.actionLabel} variant="ai" icon={Sparkles} onPress={work.startTarget} />
+  );
+}
 
 /** The job in progress, or the offer to start one. Renders nothing beside a current result. */
 export function TargetControls({ work, plan }: { work: TargetWork; plan: SummaryPlan }) {
@@ -19,14 +26,7 @@ export function TargetControls({ work, plan }: { work: TargetWork; plan: Summary
   return (
     <View className="gap-4">
       <Text className="text-secondary">{prompt.message}</Text>
-      {prompt.actionLabel !== undefined && (
-        <Button
-          label={prompt.actionLabel}
-          variant="ai"
-          icon={Sparkles}
-          onPress={work.startTarget}
-        />
-      )}
+      <PromptButton prompt={prompt} work={work} />
     </View>
   );
 }
