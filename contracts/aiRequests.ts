@@ -9,11 +9,11 @@ import { chapterIndexSchema, timestampSchema } from './syncedRecord';
 const bookRequestSchema = z.object({
   bookId: z.uuid(),
   uptoChapter: chapterIndexSchema,
-  /** Decides when the daily limits reset. */
-  timezone: timezoneSchema.default('UTC'),
 });
 
 const summaryRequestSchema = bookRequestSchema.extend({
+  /** Decides when the regeneration limit resets. */
+  timezone: timezoneSchema.default('UTC'),
   /**
    * Requests a regeneration of the version with this `createdAt`. Once that version is replaced,
    * the same request returns its replacement, so a double tap or a retry regenerates once.

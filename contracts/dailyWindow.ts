@@ -1,9 +1,7 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
-import { startOfDay } from 'date-fns/startOfDay';
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { findNextMidnight, getLocalDayNumber } from './localTime';
 import { timestampSchema } from './syncedRecord';
 
 function isValidTimezone(timezone: string): boolean {
@@ -22,10 +20,10 @@ export const dailyWindowSchema = z.object({ localDate: z.iso.date(), endsAt: tim
 export type DailyWindow = z.infer<typeof dailyWindowSchema>;
 
 export function createDailyWindow(now: number, timezone: string): DailyWindow {
-  const localTime = new TZDate(now, timezone);
+  const utcDateOfLocalDay = new Date(getLocalDayNumber(now, timezone) * millisecondsInDay);
   return {
-    localDate: formatISO(localTime, { representation: 'date' }),
-    endsAt: startOfDay(addDays(localTime, 1)).getTime(),
+    localDate: utcDateOfLocalDay.toISOString().slice(0, 10),
+    endsAt: findNextMidnight(now, timezone),
   };
 }
 

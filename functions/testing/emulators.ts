@@ -5,9 +5,9 @@ import { createFakeLlmClient } from '@dev/llm/fakeLlmClient';
 import { adminApp, getUserReference } from '../src/firestore/database';
 
 export const functionsBaseUrl = process.env.FUNCTIONS_BASE_URL;
-export const fakeLlm = createFakeLlmClient(process.env.FAKE_LLM_ORIGIN);
+export const fakeLlm = createFakeLlmClient(String(process.env.FAKE_LLM_ORIGIN));
 
-async function postJson(url, body, headers = {}) {
+async function postJson(url: string, body: unknown, headers = {}) {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...headers },
@@ -17,7 +17,7 @@ async function postJson(url, body, headers = {}) {
 }
 
 /** Sends `request` without client-side validation. Resolves with `{ status, body }`. */
-export function postToFunction(name, request, idToken?) {
+export function postToFunction(name: string, request: unknown, idToken?: string) {
   const headers = idToken ? { Authorization: `Bearer ${idToken}` } : {};
   return postJson(`${functionsBaseUrl}/${name}`, request, headers);
 }
@@ -33,10 +33,10 @@ export async function createTestUser() {
   return {
     id,
     idToken,
-    post: (name, request) => postToFunction(name, request, idToken),
+    post: (name: string, request: unknown) => postToFunction(name, request, idToken),
     deleteAccount: () => getAuth(adminApp).deleteUser(id),
     /** The data of every document in `users/{id}/{collection}`. */
-    async getDocuments(collection) {
+    async getDocuments(collection: string) {
       const { docs } = await getUserReference(id).collection(collection).get();
       return docs.map((document) => document.data());
     },

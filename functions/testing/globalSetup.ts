@@ -7,6 +7,11 @@ import { PROJECT_ID } from '../../dev/emulators/projectId';
 import { startEmulators } from '../../dev/emulators/startEmulators';
 import { startFakeLlmServer } from '../../dev/llm/fakeLlmServer';
 
+declare global {
+  /** Jest passes state from `globalSetup` to `globalTeardown` only through a global. */
+  var stopTestServers: () => Promise<unknown>;
+}
+
 const HOST = '127.0.0.1';
 
 /** Starts the emulators and the fake LLM server on free ports. Tests find them in `process.env`. */

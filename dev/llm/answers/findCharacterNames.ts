@@ -1,5 +1,6 @@
 import { isTitle } from '../../../functions/src/grounding/titles';
 import { areFormsOfOneName } from '../../../functions/src/insights/aliasClaims';
+import { detectLanguage } from './classifyText';
 
 const NAME_WORD = String.raw`(?:(?:Mrs?|Dr)\.|\p{Lu}\p{Ll}+)`;
 /** A run of capitalised words, with the words before and after it. */
@@ -8,7 +9,7 @@ const MENTION = new RegExp(
   'gu',
 );
 const SPEECH_VERB =
-  /^(?:said|says|asked|replied|cried|answered|told|dijo|preguntó|dit|sagte|сказала?|спросила?|отвечала?)$/;
+  /^(?:said|says|asked|replied|cried|answered|told|dijo|\p{Ll}{3,}ó|dit|sagte|сказала?|спросила?|отвечала?)$/u;
 const ACTION_VERB =
   /^(?:\p{Ll}{2,}ed|had|came|went|took|saw|stood|sat|thought|knew|felt|found|made|gave|who|\p{Ll}+[^s]s)$/u;
 const PLACE_MARKER = /^(?:in|at|on|into|near|off|of|a|an|this)$/;
@@ -18,7 +19,6 @@ const NON_NAME_WORDS = new Set(
   When Who You One Two Three Four Five Six Seven Eight Nine Ten Eleven Twelve Twenty Thirty Forty
   Monday Tuesday Wednesday Thursday Friday Saturday Sunday`.split(/\s+/),
 );
-const MIN_PERSON_SCORE = 1;
 
 /** Drops a first word that may have its capital letter only because it starts the sentence. */
 function trimFirstWord(phrase: string, knownNameWords: Set<string>, lowerCaseWords: Set<string>) {
@@ -26,7 +26,8 @@ function trimFirstWord(phrase: string, knownNameWords: Set<string>, lowerCaseWor
   const startsFullName = otherWords.length > 0 && !lowerCaseWords.has(firstWord.toLowerCase());
   const isName =
     isTitle(firstWord.replace('.', '')) || knownNameWords.has(firstWord) || startsFullName;
-  return isName && !NON_NAME_WORDS.has(firstWord) ? phrase : otherWords.join(' ');
+  const isOtherWord = NON_NAME_WORDS.has(firstWord) || SPEECH_VERB.test(firstWord.toLowerCase());
+  return isName && !isOtherWord ? phrase : otherWords.join(' ');
 }
 
 /** Words that have a capital letter inside a sentence, or that repeatedly start one and never lack it. */
@@ -84,17 +85,20 @@ export function findCharacterNames(text: string): string[] {
   const scoresByName = new Map<string, number>();
   for (const [, previousWord, phrase = '', nextWord] of text.matchAll(MENTION)) {
     const name = trimFirstWord(phrase, nameWords, lowerCaseWords);
-    if (!name || name.endsWith('.') || name.split(' ').length > 3) continue;
+    const isCommonWord = lowerCaseWords.has(name.toLowerCase()) && previousWord !== 'the';
+    if (!name || isCommonWord || name.endsWith('.') || name.split(' ').length > 3) continue;
     const score = scoreMention(name, name === phrase ? previousWord : '', nextWord);
     scoresByName.set(name, (scoresByName.get(name) ?? 0) + score);
   }
 
+  // `ACTION_VERB` describes English verbs, so in other languages a match is often chance.
+  const minScore = detectLanguage(text) === 'en' ? 1 : 3;
   return groupNameForms([...scoresByName.keys()])
     .map((forms) => ({
       name: forms[0] ?? '',
       score: forms.reduce((sum, form) => sum + (scoresByName.get(form) ?? 0), 0),
     }))
-    .filter(({ score }) => score >= MIN_PERSON_SCORE)
+    .filter(({ score }) => score >= minScore)
     .sort((first, second) => second.score - first.score)
     .map(({ name }) => name);
 }

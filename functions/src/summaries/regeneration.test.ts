@@ -38,6 +38,12 @@ it('ends a 25-hour day at its local midnight', () => {
   expect(regenWindow.endsAt).toBe(Date.parse('2026-10-26T00:00Z'));
 });
 
+it('ends a day at midnight when the next day skips an hour', () => {
+  const { regenWindow } = exhaustCounter('2026-03-27T23:50-02:00', 'America/Nuuk');
+
+  expect(regenWindow.endsAt).toBe(Date.parse('2026-03-28T00:00-02:00'));
+});
+
 it('counts from 1 on a new day', () => {
   const counter = exhaustCounter('2026-01-10T12:00Z', 'UTC');
 
