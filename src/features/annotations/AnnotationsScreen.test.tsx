@@ -1,7 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { addTestBook, createAnnotationFields } from '@/storage/testing/testRecords';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
+
+import { typeNote } from './testing/typeNote';
 
 const HIGHLIGHT = { text: 'handsome, clever, and rich', createdAt: Date.parse('2026-03-10') };
 const NOTE = {
@@ -31,8 +34,6 @@ function renderNotes(fieldsByTitle = { Emma: [HIGHLIGHT], Meditations: [NOTE] })
   });
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const typeNote = (text) => fireEvent.changeText(screen.getByLabelText('Your note'), text);
 const listVisiblePassages = () =>
   [HIGHLIGHT, NOTE].map(({ text }) => text).filter((text) => screen.queryByText(text));
 
@@ -44,20 +45,20 @@ describe('the list', () => {
 
   test('filters by type', async () => {
     await renderNotes();
-    pressButton('Highlights');
+    await pressButton('Highlights');
     expect(listVisiblePassages()).toEqual([HIGHLIGHT.text]);
   });
 
   test('filters by book', async () => {
     await renderNotes();
-    pressButton('Filter by book: All books');
-    pressButton('Meditations');
+    await pressButton('Filter by book: All books');
+    await pressButton('Meditations');
     expect(listVisiblePassages()).toEqual([NOTE.text]);
   });
 
   test('searches the text of notes', async () => {
     await renderNotes();
-    pressButton('Search highlights and notes');
+    await pressButton('Search highlights and notes');
     fireEvent.changeText(screen.getByLabelText('Search passages and notes'), 'TODAY');
     expect(listVisiblePassages()).toEqual([NOTE.text]);
   });
@@ -66,15 +67,15 @@ describe('the list', () => {
 describe('editing a note', () => {
   test('saves the text when the sheet is dismissed', async () => {
     const app = await renderNotes({ Meditations: [NOTE] });
-    pressButton('Edit note');
+    await pressButton('Edit note');
     typeNote('Start now');
-    pressButton('Close');
+    await pressButton('Close');
     expect(app.account.storage.annotations.getAll()).toMatchObject([{ noteBody: 'Start now' }]);
   });
 
   test('states the limit of 5,000 characters', async () => {
     await renderNotes({ Meditations: [NOTE] });
-    pressButton('Edit note');
+    await pressButton('Edit note');
     typeNote('x'.repeat(5_003));
     expect(
       screen.getByText(/A note holds 5,000 characters. Remove 3 characters/),
@@ -84,10 +85,10 @@ describe('editing a note', () => {
 
   test('keeps an over-long note whole across a restart', async () => {
     const app = await renderNotes({ Meditations: [NOTE] });
-    pressButton('Edit note');
+    await pressButton('Edit note');
     typeNote('x'.repeat(5_003));
     await app.restart('/notes');
-    pressButton('Edit note');
+    await pressButton('Edit note');
     expect(screen.getByLabelText('Your note')).toHaveDisplayValue('x'.repeat(5_003));
   });
 });
@@ -95,9 +96,9 @@ describe('editing a note', () => {
 describe('the resurfaced passage', () => {
   async function addThought() {
     const app = await renderNotes({ Meditations: [OLD_QUOTE] });
-    pressButton('What do you make of this now?');
+    await pressButton('What do you make of this now?');
     typeNote('Harder than it sounds');
-    pressButton('Save');
+    await pressButton('Save');
     return app;
   }
 
@@ -113,15 +114,15 @@ describe('the resurfaced passage', () => {
 
   test('lists a thought on it as a note', async () => {
     await addThought();
-    pressButton('Notes');
+    await pressButton('Notes');
     expect(screen.getByText('Harder than it sounds')).toBeOnTheScreen();
     expect(screen.getByText('Reflection')).toBeOnTheScreen();
   });
 
   test('lets a thought be deleted like any note', async () => {
     const app = await addThought();
-    pressButton('Edit note');
-    pressButton('Delete');
+    await pressButton('Edit note');
+    await pressButton('Delete');
     expect(app.account.storage.annotations.getAll()).toMatchObject([{ kind: 'quote' }]);
   });
 });

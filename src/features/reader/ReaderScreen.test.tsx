@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { repeatWord } from '@/epub/testing/buildEpub';
+import { typeNote } from '@/features/annotations/testing/typeNote';
 import { updatePreferences } from '@/storage/profile';
+import { pressButton } from '@/testing/pressButton';
 
-import { pressButton, renderReader, typeNote } from './testing/renderReader';
+import { renderReader } from './testing/renderReader';
 import { PAGE_COUNT } from './testing/simulatedPage';
 
 const PASSAGE = 'The keeper lit the lamp';
@@ -31,11 +33,11 @@ describe.each(['online', 'offline'])('%s', (connection) => {
   test('acceptance check 7: lists a yellow highlight with its note and jumps to the passage', async () => {
     const reader = await openReader();
     const range = await reader.selectText(PASSAGE);
-    pressButton('Highlight yellow');
+    await pressButton('Highlight yellow');
     await reader.tapHighlight(reader.listAnnotations()[0].id);
-    pressButton('Note');
+    await pressButton('Note');
     typeNote('Who taught him?');
-    pressButton('Save');
+    await pressButton('Save');
     await reader.turnPages(5);
 
     await reader.app.restart('/notes');
@@ -112,7 +114,7 @@ describe('navigation', () => {
       isNoteReference: false,
     });
     await reader.waitForPosition({ chapterIndex: 3, pageIndex: 0 });
-    pressButton('Back to my place');
+    await pressButton('Back to my place');
     await reader.waitForPosition({ chapterIndex: 1, pageIndex: 2 });
   });
 
@@ -136,7 +138,7 @@ describe('navigation', () => {
     await reader.openControl('Search');
     fireEvent.changeText(screen.getByLabelText('Word or phrase'), 'tide');
     expect(await screen.findByText('1 match up to your page')).toBeOnTheScreen();
-    pressButton('Search ahead too (may spoil)');
+    await pressButton('Search ahead too (may spoil)');
     expect(await screen.findByText('4 matches in the whole book')).toBeOnTheScreen();
   });
 });
@@ -145,7 +147,7 @@ describe('annotations', () => {
   test('saves a selection as a quote', async () => {
     const reader = await renderReader();
     await reader.selectText(PASSAGE);
-    pressButton('Save as quote');
+    await pressButton('Save as quote');
     expect(reader.listAnnotations()).toMatchObject([
       { kind: 'quote', text: PASSAGE, chapterTitle: 'Chapter 1' },
     ]);
@@ -154,20 +156,20 @@ describe('annotations', () => {
   test('changes the colour of a tapped highlight', async () => {
     const reader = await renderReader();
     await reader.selectText(PASSAGE);
-    pressButton('Highlight yellow');
+    await pressButton('Highlight yellow');
     await reader.tapHighlight(reader.listAnnotations()[0].id);
-    pressButton('Highlight blue');
+    await pressButton('Highlight blue');
     expect(reader.listAnnotations()).toMatchObject([{ color: 'blue' }]);
   });
 
   test('restores a deleted highlight with Undo', async () => {
     const reader = await renderReader();
     await reader.selectText(PASSAGE);
-    pressButton('Highlight green');
+    await pressButton('Highlight green');
     await reader.tapHighlight(reader.listAnnotations()[0].id);
-    pressButton('Delete');
+    await pressButton('Delete');
     expect(reader.listAnnotations()).toEqual([]);
-    pressButton('Undo');
+    await pressButton('Undo');
     expect(reader.listAnnotations()).toMatchObject([{ color: 'green', text: PASSAGE }]);
   });
 
@@ -181,8 +183,8 @@ describe('annotations', () => {
   test('stores nothing for a note that is closed empty', async () => {
     const reader = await renderReader();
     await reader.selectText(PASSAGE);
-    pressButton('Note');
-    pressButton('Close');
+    await pressButton('Note');
+    await pressButton('Close');
     expect(reader.listAnnotations()).toEqual([]);
   });
 });
@@ -196,7 +198,7 @@ describe('the daily question', () => {
     const question = getQuestion(reader);
     await reader.emitMessage({ type: 'questionTapped' });
     typeNote('The silence.');
-    pressButton('Save');
+    await pressButton('Save');
     expect(reader.listAnnotations()).toMatchObject([
       { kind: 'note', question, noteBody: 'The silence.', text: 'The tide went out of chapter 1.' },
     ]);
@@ -230,7 +232,7 @@ describe('the closing screen', () => {
   test('shows time spent and saved passages after the last page', async () => {
     const reader = await renderReader({ query: '?chapterIndex=4' });
     await reader.selectText(PASSAGE);
-    pressButton('Save as quote');
+    await pressButton('Save as quote');
     reader.app.services.clock.advanceTime(60_000);
     await reader.turnPages(PAGE_COUNT);
     expect(screen.getByLabelText('Time spent: 1 min')).toBeOnTheScreen();
@@ -240,9 +242,9 @@ describe('the closing screen', () => {
   test('saves a final note on the book’s last paragraph', async () => {
     const reader = await renderReader({ query: '?chapterIndex=4' });
     await reader.turnPages(PAGE_COUNT);
-    pressButton('Write a final note');
+    await pressButton('Write a final note');
     typeNote('Keep the lamp lit.');
-    pressButton('Save');
+    await pressButton('Save');
     expect(reader.listAnnotations()).toMatchObject([
       { noteBody: 'Keep the lamp lit.', text: 'The tide went out of chapter 4.' },
     ]);

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { useEffect, useImperativeHandle } from 'react';
 
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 
 import { addReaderBook } from './addReaderBook';
@@ -52,8 +53,7 @@ export async function renderReader({ seed = async () => {}, query = '' } = {}) {
     },
     async openControl(name) {
       if (!screen.queryByRole('button', { name })) await emitMessage({ type: 'centerTapped' });
-      fireEvent.press(screen.getByRole('button', { name }));
-      await act(async () => {});
+      await pressButton(name);
     },
     async selectText(text) {
       const start = page.getText().indexOf(text);
@@ -69,12 +69,4 @@ export async function renderReader({ seed = async () => {}, query = '' } = {}) {
     tapHighlight: (id) => emitMessage({ type: 'highlightTapped', id, rect: RECT }),
     waitForPosition: (position) => waitFor(() => expect(page.position).toEqual(position)),
   };
-}
-
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-export function typeNote(text) {
-  fireEvent.changeText(screen.getByLabelText('Your note'), text);
 }
