@@ -12,7 +12,6 @@ const FEATURE_ORDER = [
   'reader',
   'library',
   'catalogue',
-  'import',
   'insights',
   'personality',
   'reflection',
@@ -20,6 +19,7 @@ const FEATURE_ORDER = [
   'annotations',
   'stats',
   'sync',
+  'import',
   'books',
 ];
 

@@ -44,6 +44,12 @@ export async function cleanBookDirectory(account: Account, bookId: string): Prom
   }
 }
 
+/** For a book whose records were discarded. A failure is retried at the next start-up. */
+export function deleteBookFiles(account: Account, bookId: string): Promise<void> {
+  void setNeedsCleanup(account, bookId, true);
+  return enqueueFileTask(() => cleanBookDirectory(account, bookId));
+}
+
 /** Deletes the files that unfinished imports and deletions left. */
 export function removeOrphanFiles(account: Account): Promise<void> {
   return enqueueFileTask(async () => {

@@ -53,6 +53,14 @@ describe('importBook', () => {
     expect(results.map(({ isDuplicate }) => isDuplicate)).toEqual([false, true]);
   });
 
+  test('repairs a book whose files were lost', async () => {
+    const book = await importTestBook(account);
+    const keys = getStoredKeys();
+    await account.services.bookStore.delete(book.fileKey);
+    await importTestBook(account);
+    expect(getStoredKeys()).toEqual(keys);
+  });
+
   test('adds another edition with the same title and author as a second book', async () => {
     await importTestBook(account);
     await importTestBook(account, { css: 'p { margin: 0 }' });

@@ -3,6 +3,7 @@ import type { ChapterBoundary } from '@contracts/chapter';
 
 import { assertFileSize } from '@/epub/limits';
 import { parseEpub } from '@/epub/parseEpub';
+import { openStoredBook } from '@/features/books/storedBook';
 import type { SourceFile } from '@/services/services';
 import type { Account } from '@/storage/account';
 import { hasBookFile } from '@/storage/bookFiles';
@@ -40,7 +41,8 @@ export function importBook(
     const { user, storage, services } = account;
     const id = getBookId(user.id, fileHash);
     const storedBook = storage.books.get(id);
-    if (storedBook && hasBookFile(account, id)) return { book: storedBook, isDuplicate: true };
+    if (storedBook && (await canOpenBook(account, storedBook)))
+      return { book: storedBook, isDuplicate: true };
 
     const epub = await parseFile(bytes, file, options);
     const fileKey = getFileKey(account, id);
@@ -108,6 +110,15 @@ async function consumeFile<Result>(
   } finally {
     file.discard();
   }
+}
+
+/** A book whose files were lost is not a duplicate: importing it again repairs it. */
+async function canOpenBook(account: Account, book: Book): Promise<boolean> {
+  if (!hasBookFile(account, book.id)) return false;
+  return openStoredBook(account, book).then(
+    () => true,
+    () => false,
+  );
 }
 
 function parseFile(bytes: Uint8Array, { name }: SourceFile, { signal, onProgress }: ImportOptions) {

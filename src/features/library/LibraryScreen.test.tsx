@@ -4,9 +4,14 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { setNeedsCleanup } from '@/features/import/fileCleanup';
 import { createEpubFile, importTestBook } from '@/features/import/testing/importTestBook';
-import { addTestBook, createPositionFields } from '@/storage/testing/testRecords';
+import {
+  addTestBook,
+  createPositionFields,
+  createSessionFields,
+} from '@/storage/testing/testRecords';
 import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
+import { createFakeClock } from '@dev/fakes/createFakeClock';
 import { createMemoryFile } from '@dev/fakes/createMemoryFile';
 
 const EMPTY_MESSAGE = 'Your library is empty. Import an EPUB or browse free classics.';
@@ -53,6 +58,22 @@ describe('an empty library', () => {
     await renderApp();
     await pressButton('Read');
     expect(screen.getByText('Add a book to start reading.')).toBeOnTheScreen();
+  });
+});
+
+describe('the header', () => {
+  test('greets by the hour in the timezone of the device', async () => {
+    await renderApp({ clock: createFakeClock('2026-03-11T21:00:00Z', 'Australia/Sydney') });
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
+  test('shows the current streak', async () => {
+    await renderApp({
+      async seed(account) {
+        await account.storage.sessions.put(createSessionFields((await addTestBook(account)).id));
+      },
+    });
+    expect(screen.getByRole('button', { name: 'Reading streak: 1 day' })).toBeOnTheScreen();
   });
 });
 
@@ -183,6 +204,12 @@ describe('the current book', () => {
     await renderApp({ seed: addBookInProgress });
     expect(await screen.findByText('Chapter 2')).toBeOnTheScreen();
     expect(screen.getByText(/3 min left/)).toBeOnTheScreen();
+  });
+
+  test('is the newest unread book while none is in progress', async () => {
+    await renderApp({ seed: addTestBook });
+    expect(screen.getByText('Up next')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Read Emma' })).toBeOnTheScreen();
   });
 
   test('starts Story so far', async () => {
