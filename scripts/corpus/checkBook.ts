@@ -24,6 +24,8 @@ export interface BookReport {
 
 /** The 50-word rule can merge one short chapter away. */
 const CHAPTER_COUNT_TOLERANCE = 1;
+/** Rendering changes whitespace, and adds the brackets and commas that MathML implies. */
+const IGNORED_CHARACTERS_PATTERN = /[\s,()[\]{}|‖∥〈〉⟨⟩\u2329\u232a]+/g;
 const LICENCE_PATTERN =
   /\*\*\* ?(?:START|END) OF TH\w+ PROJECT GUTENBERG|FULL PROJECT GUTENBERG\S* LICENSE/i;
 
@@ -67,8 +69,8 @@ async function compareText(
 ): Promise<string[]> {
   const chapterTexts: string[] = [];
   for (const { index } of epub.chapters) chapterTexts.push((await book.loadChapter(index)).text);
-  const text = chapterTexts.join('').replace(/\s+/g, '');
-  const expectedText = (await readSpineText(bytes)).replace(/\s+/g, '');
+  const text = chapterTexts.join('').replace(IGNORED_CHARACTERS_PATTERN, '');
+  const expectedText = (await readSpineText(bytes)).replace(IGNORED_CHARACTERS_PATTERN, '');
   if (text === expectedText) return [];
 
   let offset = 0;

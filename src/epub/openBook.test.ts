@@ -78,3 +78,12 @@ it('rejects a chapterIndex that the book lacks', async () => {
 
   await expect(book.loadChapter(3)).rejects.toThrow(RangeError);
 });
+
+it('divides a book in one pre between lines, and loses none of them', async () => {
+  const lines = Array.from({ length: 20_000 }, (_, index) => `line &amp; ${index}\n`).join('');
+  const { epub, book } = await importEpub(describeOneFile(`<pre>${lines}</pre>`));
+  const chapters = await Promise.all(epub.chapters.map(({ index }) => book.loadChapter(index)));
+
+  expect(chapters.length).toBeGreaterThan(3);
+  expect(chapters.map(({ text }) => text).join('')).toBe(lines.replaceAll('&amp;', '&'));
+});

@@ -2,7 +2,7 @@ import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import type { SourcePoint } from '@contracts/chapter';
 
-import type { Checkpoint } from './markup/MarkupParser';
+import type { Checkpoint } from './markup/checkpoints';
 import type { BookFile } from './types';
 
 export const FORMAT_VERSION = 1;

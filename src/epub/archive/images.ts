@@ -4,7 +4,7 @@ import type { TimeSlicer } from '../TimeSlicer';
 
 /** A multiple of both 3 and 4, so that chunks encode and decode without padding. */
 const BASE64_CHUNK_LENGTH = 48 * 1024;
-const SIGNATURE_BYTE_COUNT = 1024;
+const SIGNATURE_BYTE_COUNT = 4096;
 
 export const SVG_MEDIA_TYPE = 'image/svg+xml';
 

@@ -10,6 +10,7 @@ export interface LineRange {
 
 /** A segment under this word count is not a chapter of its own. */
 export const MIN_CHAPTER_WORD_COUNT = 50;
+export const MAJORITY_SHARE = 0.5;
 
 /** The lines of all spine items in reading order, with the size of any range in constant time. */
 export class BookText {

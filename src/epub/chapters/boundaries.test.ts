@@ -169,6 +169,15 @@ describe('without a useful table of contents', () => {
     expect(await listTitles(book)).toEqual(['front: Contents', ...labels]);
   });
 
+  it('prefers plain numbers to the headings of a title page', async () => {
+    const book = describeOneFile(
+      '<h1>Test Book</h1><h2>A Novel</h2>',
+      ...['1', '2'].map((label) => `<p>${label}</p>${buildParagraph()}`),
+    );
+
+    expect(await listTitles(book)).toEqual(['front: Test Book', 'Chapter 1', 'Chapter 2']);
+  });
+
   it('cuts at spine items when there are no headings', async () => {
     const documents = ['a.xhtml', 'b.xhtml'].map((href) => ({ href, body: buildParagraph() }));
 

@@ -5,9 +5,14 @@ import type { SpineDocument } from '../publication/readSpine';
 import type { StoredTocEntry } from '../storedBook';
 import type { TimeSlicer } from '../TimeSlicer';
 import { BookText } from './BookText';
-import { classifySegments, type Evidence } from './classifySegments';
+import { classifySegments } from './classifySegments';
 import { cutAtMatter } from './cutAtMatter';
-import { findBodyLandmark, findLandmarkDivisions, markBoilerplate } from './markDivisions';
+import {
+  type Evidence,
+  findBodyLandmark,
+  findLandmarkDivisions,
+  markBoilerplate,
+} from './markDivisions';
 import { divideBySize, mergeShortSegments } from './resizeSegments';
 import type { Line } from './scanDocument';
 import { nestSections, resolveTocEntries } from './sections';

@@ -1,25 +1,13 @@
 import type { ChapterKind } from '@contracts/chapter';
 
-import type { SpineItem } from '../publication/readPackage';
-import { type BookText, MIN_CHAPTER_WORD_COUNT } from './BookText';
-import { isChapterLabel, isMatter, isNumberedTitle } from './labels';
-import { BOILERPLATE_TYPE } from './markDivisions';
-import type { Division } from './scanContext';
+import type { BookText } from './BookText';
+import { findBodyEnd, findBodyStart } from './findBodyRange';
+import { isMatter } from './labels';
+import { BOILERPLATE_TYPE, type Evidence } from './markDivisions';
 import type { Segment } from './segments';
 
-export interface Evidence {
-  title: string;
-  landmarkDivisions: Map<number, Division>;
-  /** The line at which the book says that its body starts. */
-  bodyLandmark: number | null;
-}
-
-/** Position alone makes at most this much of a book front matter or back matter. */
-const MAX_INFERRED_MATTER_SHARE = 0.15;
-/** A title page, a dedication or an advertisement has fewer words than this. */
-const SHORT_PAGE_WORD_COUNT = 300;
-const MATTER_FILE_NAME_PATTERN =
-  /(?:^|[/_-])(?:cover|title_?(?:page)?|halftitle|copyright|dedication|epigraph|toc|contents|nav|colophon|about\w*|also_?by|ack\w*)[\d_-]*\.\w+$/i;
+const MIN_CONTENTS_LINK_COUNT = 3;
+const MIN_CONTENTS_LINK_SHARE = 0.7;
 
 /** Sets the `kind` of each segment from what it declares, and otherwise from its position. */
 export function classifySegments(book: BookText, segments: Segment[], evidence: Evidence): void {
@@ -64,136 +52,10 @@ function findDeclaredKind(
 }
 
 function isContentsPage(book: BookText, { start, end }: Segment): boolean {
-  if (!book.lines[end - 1]?.isLink && !book.lines[Math.floor((start + end) / 2)]?.isLink)
-    return false;
   const linkCount = book.lines
     .slice(start, end)
     .filter((line) => line.isLink && line.text !== '').length;
-  return linkCount >= 3 && linkCount > (end - start) * 0.7;
-}
-
-/** Whether an unclassified segment at an edge of the book shows any sign of being matter. */
-function resemblesMatter(book: BookText, segment: Segment, title: string): boolean {
-  if (book.isDocumentStart(segment.start) && isMatterDocument(book.getDocument(segment.start))) {
-    return book.getShare(segment) < 0.5;
-  }
-  const wordCount = book.countWords(segment);
-  const label = normaliseTitle(segment.label);
-  const isBookTitle = label !== '' && normaliseTitle(title).startsWith(label);
-  if (isBookTitle) return wordCount < SHORT_PAGE_WORD_COUNT && book.getShare(segment) < 0.5;
   return (
-    segment.start === 0 &&
-    label === '' &&
-    (wordCount < MIN_CHAPTER_WORD_COUNT || book.getShare(segment) < 0.02)
-  );
-}
-
-export function isMatterDocument({ path, isLinear }: SpineItem): boolean {
-  return !isLinear || MATTER_FILE_NAME_PATTERN.test(path);
-}
-
-function normaliseTitle(title: string): string {
-  return title.toLowerCase().replace(/[\s.,;:'’-]+/g, '');
-}
-
-function isNumbered({ label, labelType }: Segment): boolean {
-  return isChapterLabel(labelType) || labelType === 'part' || isNumberedTitle(label);
-}
-
-function findBodyStart(
-  book: BookText,
-  segments: Segment[],
-  declaredKinds: (ChapterKind | null)[],
-  evidence: Evidence,
-): number {
-  const opening = listEdgeIndexes(book, segments, declaredKinds, [...segments.keys()]);
-  const landmarkIndex = segments.findIndex((segment) => segment.start === evidence.bodyLandmark);
-  const landmarkSegment = segments[landmarkIndex];
-  const isChapter = (index: number) =>
-    isChapterLike(segments[index] as Segment, declaredKinds[index]);
-  const isLong = (index: number) =>
-    book.countWords(segments[index] as Segment) >= MIN_CHAPTER_WORD_COUNT;
-
-  // Tools often point the landmark at the cover or the title page, or past a prologue.
-  const isLandmarkTrusted =
-    landmarkSegment !== undefined &&
-    opening.includes(landmarkIndex) &&
-    (isChapter(landmarkIndex) ||
-      (!declaredKinds[landmarkIndex] && book.countWords(landmarkSegment) >= SHORT_PAGE_WORD_COUNT));
-  if (isLandmarkTrusted) {
-    const prologueIndex = segments.findIndex((segment) => segment.labelType === 'narrative');
-    return prologueIndex < 0 ? landmarkIndex : Math.min(prologueIndex, landmarkIndex);
-  }
-
-  // In a book of numbered chapters, whatever precedes the first one is preliminary.
-  let firstChapterIndex = opening.find((index) => isChapter(index) && isLong(index));
-  if (firstChapterIndex !== undefined && isNumberedBook(book, segments)) {
-    while (firstChapterIndex > 0 && isChapter(firstChapterIndex - 1)) firstChapterIndex--;
-    return firstChapterIndex;
-  }
-
-  let bodyStart = 0;
-  for (const index of opening) {
-    const segment = segments[index] as Segment;
-    if (index === firstChapterIndex) break;
-    // A page that shows no sign of its own is front matter when it is short and front matter follows.
-    const skippedWordCount = book.countWords({
-      start: segments[bodyStart]?.start ?? 0,
-      end: segment.start,
-    });
-    const isFrontMatter =
-      index === bodyStart
-        ? isMatter(declaredKinds[index]) ||
-          (!isChapter(index) && resemblesMatter(book, segment, evidence.title))
-        : declaredKinds[index] === 'frontMatter' && skippedWordCount < SHORT_PAGE_WORD_COUNT;
-    if (isFrontMatter) bodyStart = index + 1;
-  }
-  return bodyStart;
-}
-
-function findBodyEnd(
-  book: BookText,
-  segments: Segment[],
-  declaredKinds: (ChapterKind | null)[],
-  bodyStart: number,
-): number {
-  const indexesFromEnd = [...segments.keys()].slice(bodyStart + 1).reverse();
-  let bodyEnd = segments.length;
-  for (const index of listEdgeIndexes(book, segments, declaredKinds, indexesFromEnd)) {
-    const segment = segments[index] as Segment;
-    if (isChapterLike(segment, declaredKinds[index])) break;
-    if (declaredKinds[index] || (index === bodyEnd - 1 && resemblesMatter(book, segment, ''))) {
-      bodyEnd = index;
-    }
-  }
-  return bodyEnd;
-}
-
-/** Returns the prefix of `indexes` that is near enough to an end of the book to be its boundary. */
-function listEdgeIndexes(
-  book: BookText,
-  segments: Segment[],
-  declaredKinds: (ChapterKind | null)[],
-  indexes: number[],
-): number[] {
-  const maxWordCount = Math.max(
-    book.countWords(book.wholeRange) * MAX_INFERRED_MATTER_SHARE,
-    MIN_CHAPTER_WORD_COUNT,
-  );
-  let wordCount = 0;
-  const lastPosition = indexes.findIndex((index) => {
-    if (!isMatter(declaredKinds[index])) wordCount += book.countWords(segments[index] as Segment);
-    return wordCount > maxWordCount;
-  });
-  return lastPosition < 0 ? indexes : indexes.slice(0, lastPosition + 1);
-}
-
-function isChapterLike(segment: Segment, declaredKind: ChapterKind | null | undefined): boolean {
-  return declaredKind ? declaredKind === 'body' : isNumbered(segment);
-}
-
-function isNumberedBook(book: BookText, segments: Segment[]): boolean {
-  return (
-    segments.filter(isNumbered).reduce((share, segment) => share + book.getShare(segment), 0) > 0.5
+    linkCount >= MIN_CONTENTS_LINK_COUNT && linkCount > (end - start) * MIN_CONTENTS_LINK_SHARE
   );
 }

@@ -1,5 +1,6 @@
 import { UNSPACED_SCRIPT_RANGES } from '../language';
 
+/** On Hermes, testing a sticky pattern is several times faster than allocating each word. */
 const WORDS_PER_BATCH = 8;
 const WORD_BATCH_PATTERN = new RegExp('\\s*\\S+(?!\\S)'.repeat(WORDS_PER_BATCH), 'y');
 const WORD_PATTERN = /\s*\S+/y;

@@ -1,9 +1,9 @@
 import type { TimeSlicer } from '../TimeSlicer';
 import type { BookText } from './BookText';
-import { type Evidence, isMatterDocument } from './classifySegments';
+import { isMatterDocument } from './findBodyRange';
 import { findHeadings, type Heading, readHeading } from './findHeadings';
 import { isMatter } from './labels';
-import { BOILERPLATE_TYPE } from './markDivisions';
+import { BOILERPLATE_TYPE, type Evidence } from './markDivisions';
 import type { Division } from './scanContext';
 import { createSegment, type Segment } from './segments';
 

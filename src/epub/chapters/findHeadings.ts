@@ -1,7 +1,13 @@
 import { collapseWhitespace } from '../markup/nodes';
 import type { TimeSlicer } from '../TimeSlicer';
 import { type BookText, type LineRange, MIN_CHAPTER_WORD_COUNT } from './BookText';
-import { classifyLabel, isMatter, type LabelType } from './labels';
+import {
+  classifyLabel,
+  isChapterLabel,
+  isMatter,
+  MAX_LABEL_LENGTH,
+  type LabelType,
+} from './labels';
 import type { Line } from './scanDocument';
 
 export interface Heading {
@@ -23,18 +29,19 @@ export async function findHeadings(
   book: BookText,
   range: LineRange,
   slicer: TimeSlicer,
+  { includesUnmarked = true } = {},
 ): Promise<Heading[]> {
   const headings: Heading[] = [];
   for (let start = range.start; start < range.end; start++) {
     const line = book.getLine(start);
-    if (!line.headingElement && !isShortLine(line)) continue;
+    if (!line.headingElement && !(includesUnmarked && isShortLine(line))) continue;
     const heading = line.headingElement
       ? readHeading(book, start)
       : readUnmarkedHeading(book, start);
     if (heading && !ORNAMENT_PATTERN.test(heading.label)) headings.push(heading);
     await slicer.yieldIfNeeded();
   }
-  return headings.filter((_, index) => !isContentsEntry(book, headings, index, range.end));
+  return removeContentsEntries(book, headings, range.end);
 }
 
 /** Returns null unless a heading element starts at the line with index `start`. */
@@ -45,9 +52,11 @@ export function readHeading(book: BookText, start: number): Heading | null {
   let end = start + 1;
   while (book.lines[end]?.headingElement === headingElement) end++;
   const lines = book.lines.slice(start, end);
+  const joinLines = (texts: string[]) =>
+    collapseWhitespace(texts.join(' ')).slice(0, MAX_LABEL_LENGTH);
   const label =
-    collapseWhitespace(lines.map((line) => line.text).join(' ')) ||
-    collapseWhitespace(lines.map((line) => line.imageDescription).join(' '));
+    joinLines(lines.map((line) => line.text)) ||
+    joinLines(lines.map((line) => line.imageDescription));
   return {
     start,
     label,
@@ -73,22 +82,31 @@ function readUnmarkedHeading(book: BookText, start: number): Heading | null {
 }
 
 /** An unlinked contents page lists chapter labels with no text between them. */
-function isContentsEntry(book: BookText, headings: Heading[], index: number, end: number): boolean {
-  const { start, label, labelType, level } = headings[index] as Heading;
-  if (level !== null || (labelType !== 'chapter' && labelType !== 'ordinal')) return false;
-  const isShort = (range: LineRange) => book.countWords(range) < MIN_CHAPTER_WORD_COUNT;
-  if (isShort({ start, end: headings[index + 1]?.start ?? end })) return true;
-
-  // The list's last entry can be followed by other text, but its label occurs again.
-  const previous = headings[index - 1];
-  const continuesList =
-    previous?.labelType === labelType &&
-    previous.level === null &&
-    isShort({ start: previous.start, end: start });
-  const isListRestart = headings.slice(0, index).some((heading) => heading.label === label);
-  return (
-    continuesList &&
-    !isListRestart &&
-    headings.slice(index + 1).some((heading) => label.startsWith(heading.label))
+function removeContentsEntries(book: BookText, headings: Heading[], end: number): Heading[] {
+  const getNumber = ({ label }: Heading) =>
+    label
+      .toLowerCase()
+      .split(/[ .:]+/, 2)
+      .join();
+  const isPlainLabel = (heading?: Heading) =>
+    heading?.level === null && isChapterLabel(heading.labelType);
+  const hasText = (index: number) =>
+    book.countWords({
+      start: headings[index]?.start ?? end,
+      end: headings[index + 1]?.start ?? end,
+    }) >= MIN_CHAPTER_WORD_COUNT;
+  const lastIndexesByNumber = new Map(
+    headings.map((heading, index) => [getNumber(heading), index]),
   );
+
+  const seenNumbers = new Set<string>();
+  return headings.filter((heading, index) => {
+    if (!isPlainLabel(heading)) return true;
+    const number = getNumber(heading);
+    // Other text can follow the list's last entry, which is the first of two lines with its number.
+    const isFirstOfSeveral = !seenNumbers.has(number) && lastIndexesByNumber.get(number) !== index;
+    seenNumbers.add(number);
+    const continuesList = isPlainLabel(headings[index - 1]) && !hasText(index - 1);
+    return hasText(index) && !(continuesList && isFirstOfSeveral);
+  });
 }

@@ -102,6 +102,20 @@ it('keeps endnotes that are grouped by chapter out of the body', async () => {
   expect(await listTitles({ documents, toc })).toEqual(['Chapter 1', 'Chapter 2', 'back: Notes']);
 });
 
+it('keeps a sample chapter of another book out of the body', async () => {
+  const chapters = [
+    { title: 'Chapter 1', html: buildParagraph(600) },
+    { title: 'About the Author' },
+    { title: 'Chapter One' },
+  ];
+
+  expect(await listTitles({ chapters })).toEqual([
+    'Chapter 1',
+    'back: About the Author',
+    'back: Chapter One',
+  ]);
+});
+
 describe('matter without an anchor', () => {
   it('leaves a preface that shares a file with the first chapter out of its summary text', async () => {
     const { book } = await importEpub({

@@ -3,6 +3,14 @@ import type { BookText } from './BookText';
 import { findDivisionType } from './divisionTypes';
 import type { Division } from './scanContext';
 
+/** What the package and the landmarks say about the book's structure. */
+export interface Evidence {
+  title: string;
+  landmarkDivisions: Map<number, Division>;
+  /** The line at which the book says that its body starts. */
+  bodyLandmark: number | null;
+}
+
 export const BOILERPLATE_TYPE = 'boilerplate';
 
 const GUTENBERG_START_PATTERN =

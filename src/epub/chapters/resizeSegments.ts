@@ -6,6 +6,8 @@ import type { Segment } from './segments';
 
 /** A longer chapter would be slow to open and to paginate. */
 const MAX_UNDIVIDED_CHARACTER_COUNT = 200_000;
+/** A piece ends at the next paragraph, and should still be summarised whole. */
+const MAX_PIECE_CHARACTER_COUNT = MAX_CHAPTER_TEXT_LENGTH * 0.9;
 
 export interface ChapterSegment extends Segment {
   /** The line whose label names the chapter. A merged part heading can precede it. */
@@ -54,25 +56,21 @@ function getRange(group: Segment[]) {
   return { start: group[0]?.start ?? 0, end: group.at(-1)?.end ?? 0 };
 }
 
-/** The segment that names a merged chapter: a numbered heading, or else the longest labelled one. */
+/** The segment that names a merged chapter: its chapter heading, or else its longest named part. */
 function findMainSegment(book: BookText, group: Segment[]): Segment {
-  const labelledSegments = group.filter((segment) => segment.label !== '');
   const longest = findLongest(book, group);
-  if (longest.label !== '' && !longest.isPartHeading && longest.labelType !== null) return longest;
   const chapterHeading = group.findLast(
-    (segment) => segment.labelType === 'chapter' || segment.labelType === 'narrative',
+    ({ labelType, start }) =>
+      (labelType === 'chapter' || labelType === 'narrative') && start <= longest.start,
   );
-  if (chapterHeading && chapterHeading.start <= longest.start) return chapterHeading;
-  if (
-    longest.label === '' &&
-    longest.kind !== 'body' &&
-    book.countWords(longest) >= MIN_CHAPTER_WORD_COUNT
-  )
-    return longest;
+  if (chapterHeading && (longest.labelType === null || longest === chapterHeading))
+    return chapterHeading;
+
+  const labelledSegments = group.filter((segment) => segment.label !== '');
   const namedSegments = labelledSegments.filter((segment) => !segment.isPartHeading);
   return findLongest(
     book,
-    [namedSegments, labelledSegments, group].find((list) => list.length > 0) ?? group,
+    [namedSegments, labelledSegments].find((list) => list.length > 0) ?? group,
   );
 }
 
@@ -87,7 +85,7 @@ export function divideBySize(book: BookText, chapter: ChapterSegment): ChapterSe
   const characterCount = book.countCharacters(chapter);
   if (characterCount <= MAX_UNDIVIDED_CHARACTER_COUNT) return [chapter];
 
-  const pieceLength = characterCount / Math.ceil(characterCount / (MAX_CHAPTER_TEXT_LENGTH * 0.9));
+  const pieceLength = characterCount / Math.ceil(characterCount / MAX_PIECE_CHARACTER_COUNT);
   const starts = [chapter.start];
   for (let end = chapter.start + 1; end < chapter.end; end++) {
     if (

@@ -37,22 +37,23 @@ export const ROOT_CONTEXT: ScanContext = {
   division: null,
 };
 
+const SKIPPED_CONTEXT: ScanContext = { ...ROOT_CONTEXT, isSkipped: true };
+
 const SECTIONING_ELEMENTS = createNameSet('article body div nav section');
 /** Inside these, an epigraph or a list of notes belongs to the chapter. */
-export const CHAPTER_TYPES = createNameSet('chapter prologue epilogue');
+const CHAPTER_TYPES = createNameSet('chapter prologue epilogue');
 
 /** Returns `parent` itself when `element` changes nothing, which is the common case. */
 export function deriveContext(parent: ScanContext, element: MarkupElement): ScanContext {
   const { name, attributes } = element;
   if (parent.isSkipped) return parent;
-  if (NON_CONTENT_ELEMENTS.has(name) || RUBY_TEXT_ELEMENTS.has(name)) {
-    return { ...parent, isSkipped: true };
-  }
+  if (NON_CONTENT_ELEMENTS.has(name) || RUBY_TEXT_ELEMENTS.has(name)) return SKIPPED_CONTEXT;
 
   let context = parent;
   if (HEADING_ELEMENTS.has(name)) context = { ...context, headingElement: element };
   else if (name === 'a' && attributes.href) context = { ...context, isLink: true };
-  if (!attributes.class && !attributes['epub:type'] && !attributes.role) return context;
+  if (name === 'br' || (!attributes.class && !attributes['epub:type'] && !attributes.role))
+    return context;
 
   if (isPageMarker(element)) context = { ...context, isPageMarker: true };
   if (context.headingElement && attributes.class?.includes('caption')) {

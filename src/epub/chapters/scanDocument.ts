@@ -95,10 +95,11 @@ class DocumentScanner implements MarkupHandler {
     this.context = this.outerContexts.pop() ?? ROOT_CONTEXT;
   }
 
-  onText({ text, parent, sourceOffset }: MarkupText): void {
+  onText({ text, parent, sourceOffset, characterOffset }: MarkupText): void {
     const { context } = this;
     if (parent.name === 'style') this.document.stylesheets.push({ css: text });
     if (context.isSkipped || (context.isPageMarker && isPageNumber(text))) return;
+    if (characterOffset > 0) this.endLine();
     if (text.trim() === '') {
       if (this.line) this.lineText += ' ';
       return;

@@ -2,7 +2,7 @@ import { formatReference } from '../archive/paths';
 import type { NavigationEntry } from '../publication/readNavigation';
 import type { BookText, LineRange } from './BookText';
 import { readHeading } from './findHeadings';
-import { classifyLabel, isMatter, type LabelType } from './labels';
+import { classifyLabel, isMatter, type LabelType, MAX_LABEL_LENGTH } from './labels';
 
 /** The start of a section, from the table of contents, a heading or a spine item. */
 export interface SectionStart {
@@ -24,8 +24,6 @@ export interface Section extends LineRange {
   isFallback?: boolean;
   children: Section[];
 }
-
-const MAX_LABEL_LENGTH = 200;
 
 /** Resolves table of contents entries to lines, in reading order. */
 export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): TocSectionStart[] {

@@ -2,7 +2,7 @@ import { MAX_CHAPTER_TEXT_LENGTH } from '@contracts/limits';
 
 import { collapseWhitespace } from '../markup/nodes';
 import type { TimeSlicer } from '../TimeSlicer';
-import { type BookText, type LineRange, MIN_CHAPTER_WORD_COUNT } from './BookText';
+import { type BookText, type LineRange, MAJORITY_SHARE, MIN_CHAPTER_WORD_COUNT } from './BookText';
 import { findHeadings, type Heading, readHeading } from './findHeadings';
 import { isChapterLabel, isMatter } from './labels';
 import {
@@ -13,7 +13,7 @@ import {
   type SectionStart,
 } from './sections';
 
-const MAJORITY_SHARE = 0.5;
+const MAX_PIECE_SHARE = 0.9;
 const MAX_TITLE_LINE_WORD_COUNT = 10;
 
 /** Adds subsections where the table of contents leaves text undivided: headings, then spine items. */
@@ -41,53 +41,64 @@ export async function subdivideSections(
     if (isMatter(section.labelType) && !(isUndivided && substantialSections.length === 0)) continue;
     if (isChapter && !isOversized) continue;
 
-    const headings = (await findHeadings(book, range, slicer)).filter(
-      (heading) => heading.start > section.start || section.label === '' || isUndivided,
-    );
+    const needsDividing = isOversized || isUndivided;
+    const headings = (
+      await findHeadings(book, range, slicer, { includesUnmarked: needsDividing })
+    ).filter((heading) => heading.start > section.start || section.label === '' || isUndivided);
+    const selections = [selectChapterHeadings(headings)];
+    if (needsDividing)
+      selections.push(selectMarkedHeadings(headings), selectLabelledHeadings(headings));
+    if (isUndivided && !isChapter) selections.push(selectDocuments(book, range));
+    const divisions = selections.filter((starts) => starts.length >= 2);
     const starts =
-      selectChapterHeadings(headings, isOversized || isUndivided) ??
-      (isOversized || isUndivided ? selectOtherHeadings(headings) : null) ??
-      (isUndivided && !isChapter ? selectDocuments(book, range) : []);
+      divisions.find((candidate) => dividesEvenly(book, range, candidate)) ?? divisions[0] ?? [];
     const children = nestSections(starts, range.end);
     children.forEach((child) => (child.isFallback = isUndivided));
     section.children = [...children, ...section.children];
   }
 }
 
-/** Selects "Chapter N" headings, with the parts, prologues and matter that are labelled beside them. */
-function selectChapterHeadings(
-  headings: Heading[],
-  includesUnmarked: boolean,
-): SectionStart[] | null {
-  const isChapter = (heading: Heading) => heading.labelType === 'chapter';
-  const markedHeadings = headings.filter((heading) => heading.level !== null);
-  const candidates =
-    includesUnmarked && markedHeadings.filter(isChapter).length < 2 ? headings : markedHeadings;
-  const chapters = candidates.filter(isChapter);
-  if (chapters.length < 2) return null;
-
-  const chapterLevel = chapters[0]?.level ?? null;
-  const lastChapterStart = chapters.at(-1)?.start ?? 0;
-  return candidates
-    .filter((heading) => {
-      if (heading.labelType === 'ordinal') return false;
-      if (isChapter(heading) || heading.labelType === 'part' || chapterLevel === null) {
-        return heading.labelType !== null;
-      }
-      // An unlabelled heading between two chapters is a subtitle, unless it outranks them.
-      const isOutside =
-        heading.start < (chapters[0]?.start ?? 0) || heading.start > lastChapterStart;
-      const level = heading.level ?? Infinity;
-      return heading.labelType || isOutside ? level <= chapterLevel : level < chapterLevel;
-    })
-    .map((heading) => ({ ...heading, depth: 0 }));
+/** A title page's headings divide a book too, but leave nearly all of it in one piece. */
+function dividesEvenly(book: BookText, range: LineRange, starts: SectionStart[]): boolean {
+  const maxWordCount = book.countWords(range) * MAX_PIECE_SHARE;
+  const ends = [...starts.map(({ start }) => start), range.end];
+  return ends.every(
+    (end, index) => book.countWords({ start: ends[index - 1] ?? range.start, end }) <= maxWordCount,
+  );
 }
 
-function selectOtherHeadings(headings: Heading[]): SectionStart[] | null {
+/** Selects "Chapter N" headings, with the parts, prologues and matter that stand beside them. */
+function selectChapterHeadings(headings: Heading[]): SectionStart[] {
+  const isChapter = (heading: Heading) => heading.labelType === 'chapter';
   const markedHeadings = headings.filter((heading) => heading.level !== null);
-  const selection = markedHeadings.length >= 2 ? markedHeadings : headings;
-  if (selection.length < 2) return null;
-  return selection.map((heading) => ({ ...heading, depth: heading.level ?? 0 }));
+  const candidates = markedHeadings.filter(isChapter).length < 2 ? headings : markedHeadings;
+  const chapters = candidates.filter(isChapter);
+  const [firstChapter, lastChapter] = [chapters[0], chapters.at(-1)];
+  if (!firstChapter || !lastChapter || firstChapter === lastChapter) return [];
+
+  const isSelected = ({ start, labelType, level }: Heading) => {
+    if (labelType === 'ordinal') return false;
+    if (labelType === 'chapter' || labelType === 'part') return true;
+    if (firstChapter.level === null) return labelType !== null;
+    // An unlabelled heading between two chapters is a subtitle, unless it outranks them.
+    const canBePeer = labelType !== null || start < firstChapter.start || start > lastChapter.start;
+    return (
+      level !== null && (level < firstChapter.level || (canBePeer && level === firstChapter.level))
+    );
+  };
+  return candidates.filter(isSelected).map((heading) => ({ ...heading, depth: 0 }));
+}
+
+function selectMarkedHeadings(headings: Heading[]): SectionStart[] {
+  return headings.flatMap((heading) =>
+    heading.level === null ? [] : { ...heading, depth: heading.level },
+  );
+}
+
+function selectLabelledHeadings(headings: Heading[]): SectionStart[] {
+  return headings.flatMap((heading) =>
+    heading.labelType === null ? [] : { ...heading, depth: 0 },
+  );
 }
 
 function selectDocuments(book: BookText, range: LineRange): SectionStart[] {
@@ -100,5 +111,5 @@ function selectDocuments(book: BookText, range: LineRange): SectionStart[] {
     const label = heading?.label ?? (isTitleLine ? collapseWhitespace(text) : '');
     starts.push({ start, depth: 0, label, labelType: heading?.labelType ?? null });
   }
-  return starts.length >= 2 ? starts : [];
+  return starts;
 }

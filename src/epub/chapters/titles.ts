@@ -1,11 +1,11 @@
 import { isEnglish } from '../language';
-import type { BookText } from './BookText';
-import type { Evidence } from './classifySegments';
 import { createNameSet } from '../markup/elementNames';
+import type { BookText } from './BookText';
+import { readHeading } from './findHeadings';
+import type { Evidence } from './markDivisions';
 import { isChapterLabel, isRomanNumeral, separateChapterNumber } from './labels';
 import type { ChapterSegment } from './resizeSegments';
 
-const MAX_TITLE_LENGTH = 200;
 const MINOR_WORDS = createNameSet('a an and as at but by for from in of on or the to with');
 const CAPITALS_PATTERN = /^[^a-z\u00df-\u00ff\u0430-\u045f]+$/;
 const WORD_PATTERN = /[A-Z\u00c0-\u024f\u0400-\u042f][A-Z\u00c0-\u024f\u0400-\u042f'’]*/g;
@@ -14,10 +14,7 @@ const MATTER_TITLES = { frontMatter: 'Opening pages', backMatter: 'Closing pages
 
 /** Removes a final full stop or colon, and converts text in capitals to title case. */
 export function formatLabel(label: string): string {
-  const text = separateChapterNumber(label.slice(0, MAX_TITLE_LENGTH)).replace(
-    /([^.])[.:;,]$/,
-    '$1',
-  );
+  const text = separateChapterNumber(label).replace(/([^.])[.:;,]$/, '$1');
   // "CHAPTER IV. The Storm" has capitals in one clause only.
   return text.replace(CLAUSE_PATTERN, (clause) =>
     CAPITALS_PATTERN.test(clause) ? convertToTitleCase(clause) : clause,
@@ -53,7 +50,8 @@ export function createTitles(
     if (label === '' && kind !== 'body') {
       const division =
         book.getLine(labelStart).division ?? evidence.landmarkDivisions.get(labelStart);
-      title = division?.title || MATTER_TITLES[kind];
+      const headingLabel = readHeading(book, labelStart)?.label ?? '';
+      title = division?.title || formatLabel(headingLabel) || MATTER_TITLES[kind];
     } else if (label === '') {
       title = hasOneBodyChapter ? evidence.title : `Section ${bodyChapterNumber}`;
     } else if (

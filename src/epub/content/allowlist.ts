@@ -1,9 +1,10 @@
-import { createNameSet } from '../markup/elementNames';
+import { BLOCK_ELEMENTS, createNameSet } from '../markup/elementNames';
+import type { MarkupElement } from '../markup/nodes';
 
 export type Namespace = 'html' | 'svg' | 'math';
 
 /** Other elements are replaced by their content. */
-export const ALLOWED_ELEMENTS: Record<Namespace, ReadonlySet<string>> = {
+const ALLOWED_ELEMENTS: Record<Namespace, ReadonlySet<string>> = {
   html: createNameSet(`
     a abbr address article aside b bdi bdo big blockquote br caption center cite code dd del dfn div
     dl dt em figcaption figure footer h1 h2 h3 h4 h5 h6 header hgroup hr i ins kbd li mark nav ol p
@@ -47,4 +48,22 @@ export const TABLE_CHILDREN = new Map([
   ['tfoot', ROW_GROUP_CHILDREN],
   ['tr', createNameSet('td th')],
 ]);
-export const TABLE_PARTS = createNameSet('caption thead tbody tfoot tr td th');
+const TABLE_PARTS = createNameSet('caption thead tbody tfoot tr td th');
+
+export function getNamespace({ name }: MarkupElement, outerNamespace: Namespace): Namespace {
+  return outerNamespace === 'html' && (name === 'svg' || name === 'math') ? name : outerNamespace;
+}
+
+/** Returns null for an element that is replaced by its content. */
+export function getOutputName(
+  { name }: MarkupElement,
+  namespace: Namespace,
+  parentName: string,
+): string | null {
+  if (namespace === 'math' && !ALLOWED_ELEMENTS.math.has(name))
+    return name === 'mfenced' ? 'mrow' : null;
+  if (namespace === 'svg') return ALLOWED_ELEMENTS.svg.has(name) ? name : null;
+  if (TABLE_PARTS.has(name) && !TABLE_CHILDREN.get(parentName)?.has(name)) return 'div';
+  if (ALLOWED_ELEMENTS[namespace].has(name)) return name;
+  return BLOCK_ELEMENTS.has(name) && name !== 'body' ? 'div' : null;
+}

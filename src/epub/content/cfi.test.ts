@@ -90,7 +90,7 @@ it('round-trips a range across an empty page-break span', async () => {
 
 describe('in chapters that do not match spine items', () => {
   const MIXED_MARKUP =
-    '<p>One <em>two <b>three</b></em><img src="a.png"/><span/> four</p><img src="b.png"/><img src="c.png"/><ul><li>five</li></ul>';
+    '<p>One <em>two <b>three</b></em><img src="a.png"/><span/> four</p><img src="b.png"/><img src="c.png"/><ul><li>five <math><mfenced><mi>a</mi> <mi>b</mi></mfenced></math></li></ul>';
   let book;
 
   beforeAll(async () => {

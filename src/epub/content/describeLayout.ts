@@ -1,9 +1,10 @@
 import { getDirection } from '../language';
 import { type MarkupElement, splitTokens } from '../markup/nodes';
 import { DOCUMENT_ATTRIBUTE } from '../styles/namespace';
-import { isVerticalWriting, parseStyleAttribute, type Stylesheet } from '../styles/parseStylesheet';
+import { parseDeclarations } from '../styles/parseRules';
+import { isVerticalWriting, type Stylesheet } from '../styles/parseStylesheet';
 import type { ChapterContent } from '../types';
-import { getDocumentAttributes } from './renderChapter';
+import { getDocumentAttributes } from './renderAttributes';
 
 type ChapterLayout = Pick<ChapterContent, 'css' | 'language' | 'direction' | 'writingMode'>;
 
@@ -25,7 +26,7 @@ export function describeLayout(
     return match !== null && (match[1] === undefined || classNames.includes(match[1]));
   };
   const isVertical =
-    parseStyleAttribute(attributes.style ?? '').some(isVerticalWriting) ||
+    parseDeclarations(attributes.style ?? '').some(isVerticalWriting) ||
     stylesheets.some((stylesheet) => stylesheet.verticalSelectors.some(matchesRoot));
 
   return {

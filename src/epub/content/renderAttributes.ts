@@ -1,8 +1,9 @@
 import { escapeAttribute } from 'entities/escape';
 
-import { type MarkupElement, splitTokens } from '../markup/nodes';
+import { formatReference, resolveReference } from '../archive/paths';
+import { getChildElements, isElement, type MarkupElement, splitTokens } from '../markup/nodes';
 import { NAME_PREFIX } from '../styles/namespace';
-import { parseStyleAttribute } from '../styles/parseStylesheet';
+import { parseDeclarations } from '../styles/parseRules';
 import { sanitiseDeclarations } from '../styles/sanitiseDeclarations';
 import { ALLOWED_ATTRIBUTES, type Namespace } from './allowlist';
 
@@ -43,7 +44,7 @@ export function renderAttributes(
 }
 
 function renderStyle(style: string, namespace: Namespace): string {
-  const declarations = parseStyleAttribute(style);
+  const declarations = parseDeclarations(style);
   if (namespace === 'svg') {
     // A drawing keeps its paint, which has an equivalent attribute for each property.
     return declarations
@@ -60,4 +61,24 @@ function renderPlainAttribute(name: string, value: string, namespace: Namespace)
     return formatAttribute(name, value);
   const id = LOCAL_URL_PATTERN.exec(value)?.[1];
   return id ? formatAttribute(name, `url(#${NAME_PREFIX}${id})`) : '';
+}
+
+/** The attributes of a spine item's `html` and `body`, which one element stands for. */
+export function getDocumentAttributes(root: MarkupElement): Record<string, string> {
+  const bodyAttributes = getChildElements(root, 'body')[0]?.attributes;
+  const className = `${root.attributes.class ?? ''} ${bodyAttributes?.class ?? ''}`;
+  return { ...root.attributes, ...bodyAttributes, class: className };
+}
+
+export function renderLink(href: string, isReference: boolean, documentPath: string): string {
+  const reference = resolveReference(href, documentPath);
+  const target = reference ? formatReference(reference) : href.trim();
+  return formatAttribute('data-href', target) + (isReference ? ' data-noteref' : '');
+}
+
+/** Continues the numbering of a list that starts in an earlier chapter. */
+export function renderListStart(list: MarkupElement): string {
+  const skippedCount = (list.children.find(isElement)?.step ?? 2) / 2 - 1;
+  const start = (Number(list.attributes.start) || 1) + skippedCount;
+  return skippedCount > 0 ? formatAttribute('start', String(start)) : '';
 }

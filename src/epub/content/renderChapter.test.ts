@@ -139,3 +139,9 @@ describe('layout', () => {
     expect((await book.loadChapter(0)).css).toContain('p{text-align:center}');
   });
 });
+
+it('writes the brackets and separators of mfenced as operators', async () => {
+  expect(await renderMarkup('<math><mfenced open="["><mi>a</mi> <mi>b</mi></mfenced></math>')).toBe(
+    '<math><mrow><mo>[</mo><mi>a</mi><mo>,</mo><mi>b</mi><mo>)</mo></mrow></math>',
+  );
+});

@@ -1,6 +1,6 @@
 import { escapeText } from 'entities/escape';
 
-import { formatReference, resolveReference } from '../archive/paths';
+import { resolveReference } from '../archive/paths';
 import {
   BLOCK_ELEMENTS,
   NON_CONTENT_ELEMENTS,
@@ -9,7 +9,6 @@ import {
 } from '../markup/elementNames';
 import {
   findElements,
-  getChildElements,
   getImageUrl,
   getTextContent,
   isElement,
@@ -21,10 +20,17 @@ import { isNote, isPageMarker, isPageNumber } from '../markup/semantics';
 import { DOCUMENT_ATTRIBUTE } from '../styles/namespace';
 import type { TimeSlicer } from '../TimeSlicer';
 import type { TextRange } from '../types';
-import { ALLOWED_ELEMENTS, type Namespace, TABLE_CHILDREN, TABLE_PARTS } from './allowlist';
+import { getNamespace, getOutputName, type Namespace, TABLE_CHILDREN } from './allowlist';
+import { expandFences } from './expandFences';
 import type { Slice } from './loadSlices';
 import { isNoteReference } from './noteReferences';
-import { formatAttribute, renderAttributes } from './renderAttributes';
+import {
+  formatAttribute,
+  getDocumentAttributes,
+  renderAttributes,
+  renderLink,
+  renderListStart,
+} from './renderAttributes';
 import { hasContent } from './trimEdges';
 
 /** What a run is, apart from the book's running text. */
@@ -74,13 +80,6 @@ export async function renderChapter(slices: Slice[], slicer: TimeSlicer): Promis
   };
 }
 
-/** The attributes of a spine item's `html` and `body`, which one element stands for. */
-export function getDocumentAttributes(root: MarkupElement): Record<string, string> {
-  const bodyAttributes = getChildElements(root, 'body')[0]?.attributes;
-  const className = `${root.attributes.class ?? ''} ${bodyAttributes?.class ?? ''}`;
-  return { ...root.attributes, ...bodyAttributes, class: className };
-}
-
 class ChapterRenderer {
   readonly htmlParts: string[] = [];
   readonly textParts: string[] = [];
@@ -105,7 +104,8 @@ class ChapterRenderer {
 
   private renderChildren(element: MarkupElement, context: Context): void {
     const tableChildren = TABLE_CHILDREN.get(context.parentName);
-    element.children.forEach((child) => {
+    const children = element.name === 'mfenced' ? expandFences(element) : element.children;
+    children.forEach((child) => {
       if (tableChildren && !(isElement(child) && tableChildren.has(child.name)))
         this.renderInOwnCell(child, context);
       else this.renderNode(child, context);
@@ -128,6 +128,7 @@ class ChapterRenderer {
 
   private renderText(node: MarkupText, context: Context): void {
     if (context.isPageMarker && isPageNumber(node.text)) return;
+    if (context.namespace === 'math' && node.text.trim() === '') return;
     // The HTML parser drops NUL. A space keeps the offsets equal to those of the source.
     this.addRun(
       node,
@@ -164,7 +165,8 @@ class ChapterRenderer {
     if (isBlock) this.lineIndex++;
     if (name) {
       let attributes = renderAttributes(element, namespace);
-      if (href !== undefined) attributes += renderLink(href, isReference, context.slice);
+      if (href !== undefined)
+        attributes += renderLink(href, isReference, context.slice.document.path);
       if (name === 'ol') attributes = renderListStart(element) + attributes;
       // The HTML parser drops the first line feed in a pre.
       this.htmlParts.push(`<${name}${attributes}>${name === 'pre' ? '\n' : ''}`);
@@ -215,38 +217,7 @@ function hasFollowingText(element: MarkupElement): boolean {
   return next !== undefined && !isElement(next);
 }
 
-function getNamespace({ name }: MarkupElement, outerNamespace: Namespace): Namespace {
-  return outerNamespace === 'html' && (name === 'svg' || name === 'math') ? name : outerNamespace;
-}
-
-/** Returns null for an element that is replaced by its content. */
-function getOutputName(
-  { name }: MarkupElement,
-  namespace: Namespace,
-  parentName: string,
-): string | null {
-  if (namespace === 'math' && !ALLOWED_ELEMENTS.math.has(name))
-    return name === 'mfenced' ? 'mrow' : null;
-  if (namespace === 'svg') return ALLOWED_ELEMENTS.svg.has(name) ? name : null;
-  if (TABLE_PARTS.has(name) && !TABLE_CHILDREN.get(parentName)?.has(name)) return 'div';
-  if (ALLOWED_ELEMENTS[namespace].has(name)) return name;
-  return BLOCK_ELEMENTS.has(name) && name !== 'body' ? 'div' : null;
-}
-
 function getRole(element: MarkupElement, outerRole: RunRole): RunRole {
   if (RUBY_TEXT_ELEMENTS.has(element.name)) return 'rubyText';
   return outerRole === 'prose' && isNote(element) ? 'note' : outerRole;
-}
-
-function renderLink(href: string, isReference: boolean, { document }: Slice): string {
-  const reference = resolveReference(href, document.path);
-  const target = reference ? formatReference(reference) : href.trim();
-  return formatAttribute('data-href', target) + (isReference ? ' data-noteref' : '');
-}
-
-/** Continues the numbering of a list that starts in an earlier chapter. */
-function renderListStart(list: MarkupElement): string {
-  const skippedCount = (list.children.find(isElement)?.step ?? 2) / 2 - 1;
-  const start = (Number(list.attributes.start) || 1) + skippedCount;
-  return skippedCount > 0 ? formatAttribute('start', String(start)) : '';
 }

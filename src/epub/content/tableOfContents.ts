@@ -21,7 +21,8 @@ export function createTableOfContents(
     const entries = entriesByChapter[chapterIndex] ?? [];
     if (entries.length === 0) return { title: chapter.title, depth: 0, chapterIndex, href: null };
     return entries.map(({ title, depth, href, point }) => ({
-      title,
+      // A bare number reads as it does in the chapter's own title.
+      title: chapter.title.endsWith(`Chapter ${title}`) ? `Chapter ${title}` : title,
       depth,
       chapterIndex,
       href: comparePoints(point, chapter.start) === 0 ? null : href,

@@ -3,8 +3,9 @@ import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 
 import { assertWithinLimit } from '../limits';
 import type { TimeSlicer } from '../TimeSlicer';
-import { BLOCK_ELEMENTS, createNameSet, VOID_ELEMENTS } from './elementNames';
-import type { MarkupElement, MarkupText } from './nodes';
+import { DOCUMENT_START, restoreAncestors } from './checkpoints';
+import { BLOCK_ELEMENTS, IMPLIED_END_TAGS, VOID_ELEMENTS } from './elementNames';
+import { createElement, type MarkupElement, type MarkupText } from './nodes';
 
 export interface MarkupHandler {
   onElementStart(element: MarkupElement): void;
@@ -12,42 +13,8 @@ export interface MarkupHandler {
   onText(node: MarkupText): void;
 }
 
-/** The parser's state before a start tag, from which parsing can resume. */
-export interface Checkpoint {
-  sourceOffset: number;
-  /** The open elements, from the root down. */
-  ancestors: Pick<MarkupElement, 'name' | 'attributes' | 'childElementCount'>[];
-}
-
 const WRITE_LENGTH = 16 * 1024;
-
-const CELLS = createNameSet('td th');
-const DEFINITIONS = createNameSet('dd dt');
-/** For a start tag, the elements that it closes in markup that omits end tags. */
-const IMPLIED_END_TAGS = new Map([
-  ['body', createNameSet('head')],
-  ['p', createNameSet('p')],
-  ['li', createNameSet('li')],
-  ['tr', createNameSet('td th tr')],
-  ['td', CELLS],
-  ['th', CELLS],
-  ['dd', DEFINITIONS],
-  ['dt', DEFINITIONS],
-]);
-
-export function createCheckpoint(element: MarkupElement): Checkpoint {
-  const ancestors: Checkpoint['ancestors'] = [];
-  for (let child = element; child.parent; child = child.parent) {
-    const { name, attributes } = child.parent;
-    ancestors.unshift({ name, attributes, childElementCount: child.step / 2 - 1 });
-  }
-  return { sourceOffset: element.sourceOffset, ancestors };
-}
-
-const DOCUMENT_START: Checkpoint = {
-  sourceOffset: 0,
-  ancestors: [{ name: 'html', attributes: {}, childElementCount: 0 }],
-};
+const MAX_TEXT_NODE_LENGTH = WRITE_LENGTH;
 
 /**
  * Reports the nodes of an XML document with their CFI steps, and tolerates markup that is not well
@@ -79,6 +46,7 @@ export class MarkupParser implements TokenizerCallbacks {
   private rawText = '';
   private decodedText = '';
   private textStart = -1;
+  private textEnd = 0;
   private characterOffset = 0;
 
   /** `source` is the document's text from `checkpoint.sourceOffset` on. */
@@ -89,13 +57,7 @@ export class MarkupParser implements TokenizerCallbacks {
       source.slice(0, WRITE_LENGTH).includes('<title>') && !source.includes('</title');
     this.baseOffset = checkpoint.sourceOffset;
     this.isInProlog = checkpoint === DOCUMENT_START;
-    const openElements: MarkupElement[] = [];
-    for (const { name, attributes, childElementCount } of checkpoint.ancestors) {
-      const element = createElement(name, attributes, openElements.at(-1) ?? null, 0);
-      element.childElementCount = childElementCount;
-      if (element.parent) element.step = (element.parent.childElementCount += 1) * 2;
-      openElements.push(element);
-    }
+    const openElements = restoreAncestors(checkpoint);
     this.root = openElements[0] as MarkupElement;
     this.currentElement = openElements.at(-1) as MarkupElement;
   }
@@ -111,6 +73,7 @@ export class MarkupParser implements TokenizerCallbacks {
       const start = this.writtenLength;
       this.writtenLength = Math.min(start + WRITE_LENGTH, targetLength);
       this.tokenizer.write(this.source.slice(start, this.writtenLength));
+      if (this.rawText.length > MAX_TEXT_NODE_LENGTH) this.flushCompleteLines();
       onProgress?.(this.writtenLength / targetLength);
       await slicer.yieldIfNeeded();
     }
@@ -121,6 +84,7 @@ export class MarkupParser implements TokenizerCallbacks {
     if (this.isInProlog) return;
     if (this.textStart < 0) this.textStart = start;
     this.rawText += this.source.slice(start, end);
+    this.textEnd = end;
   }
 
   oncdata(start: number, end: number, delimiterLength: number): void {
@@ -197,7 +161,7 @@ export class MarkupParser implements TokenizerCallbacks {
     const parent = this.currentElement;
     const sourceOffset = this.baseOffset + this.tagStart;
     const element = createElement(this.tagName, this.attributes, parent, sourceOffset);
-    element.step = (parent.childElementCount += 1) * 2;
+
     assertWithinLimit('nestingDepth', element.depth);
     this.currentElement = element;
     this.characterOffset = 0;
@@ -219,6 +183,16 @@ export class MarkupParser implements TokenizerCallbacks {
       this.handler.onElementEnd(this.currentElement);
       this.currentElement = this.currentElement.parent;
     }
+  }
+
+  /** Reports a very long text, such as a book in one `pre`, in pieces that end at a line feed. */
+  private flushCompleteLines(): void {
+    const remainder = this.rawText.slice(this.rawText.lastIndexOf('\n') + 1);
+    if (remainder === this.rawText) return;
+    this.rawText = this.rawText.slice(0, this.rawText.length - remainder.length);
+    this.flushText();
+    this.rawText = remainder;
+    this.textStart = this.textEnd - remainder.length;
   }
 
   private decodeRawText(): void {
@@ -244,23 +218,4 @@ export class MarkupParser implements TokenizerCallbacks {
     this.decodedText = '';
     this.textStart = -1;
   }
-}
-
-function createElement(
-  name: string,
-  attributes: Record<string, string>,
-  parent: MarkupElement | null,
-  sourceOffset: number,
-): MarkupElement {
-  const depth = parent ? parent.depth + 1 : 0;
-  return {
-    name,
-    attributes,
-    parent,
-    depth,
-    step: 0,
-    sourceOffset,
-    childElementCount: 0,
-    children: [],
-  };
 }

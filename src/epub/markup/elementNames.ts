@@ -22,3 +22,17 @@ export const NON_CONTENT_ELEMENTS = createNameSet(`
 export const RUBY_TEXT_ELEMENTS = createNameSet('rt rp rtc');
 
 export const HEADING_ELEMENTS = createNameSet('h1 h2 h3 h4 h5 h6');
+
+const CELLS = createNameSet('td th');
+const DEFINITIONS = createNameSet('dd dt');
+/** For a start tag, the elements that it closes in markup that omits end tags. */
+export const IMPLIED_END_TAGS = new Map([
+  ['body', createNameSet('head')],
+  ['p', createNameSet('p')],
+  ['li', createNameSet('li')],
+  ['tr', createNameSet('td th tr')],
+  ['td', CELLS],
+  ['th', CELLS],
+  ['dd', DEFINITIONS],
+  ['dt', DEFINITIONS],
+]);

@@ -23,6 +23,27 @@ export interface MarkupText {
 
 export type MarkupNode = MarkupElement | MarkupText;
 
+/** Creates the next child element of `parent`, without adding it to `parent.children`. */
+export function createElement(
+  name: string,
+  attributes: Record<string, string>,
+  parent: MarkupElement | null,
+  sourceOffset: number,
+): MarkupElement {
+  const depth = parent ? parent.depth + 1 : 0;
+  const step = parent ? ++parent.childElementCount * 2 : 0;
+  return {
+    name,
+    attributes,
+    parent,
+    depth,
+    step,
+    sourceOffset,
+    childElementCount: 0,
+    children: [],
+  };
+}
+
 export function isElement(node: MarkupNode): node is MarkupElement {
   return 'name' in node;
 }

@@ -1,7 +1,8 @@
 import { decodeText } from '../archive/decodeText';
 import type { Archive } from '../archive/openArchive';
 import type { TimeSlicer } from '../TimeSlicer';
-import { type Checkpoint, type MarkupHandler, MarkupParser } from './MarkupParser';
+import type { Checkpoint } from './checkpoints';
+import { type MarkupHandler, MarkupParser } from './MarkupParser';
 import type { MarkupElement } from './nodes';
 
 const treeBuilder: MarkupHandler = {

@@ -3,7 +3,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Archive } from '../archive/openArchive';
 import { resolveReference } from '../archive/paths';
 import type { Line } from '../chapters/scanDocument';
-import { createCheckpoint } from '../markup/MarkupParser';
+import { createCheckpoint } from '../markup/checkpoints';
 import { getChunkFileName, getStylesheetFileName, type StoredDocument } from '../storedBook';
 import type { TimeSlicer } from '../TimeSlicer';
 import type { BookFile } from '../types';

@@ -43,8 +43,8 @@ it.each([
 });
 
 it.each([
-  ['p.verse > #a', 'p.book-verse>#book-a'],
-  ['body.tale > p', '[data-document].book-tale>p'],
+  ['p.verse > #a', 'p.book-verse > #book-a'],
+  ['body.tale > p', '[data-document].book-tale > p'],
   ['html body p', '[data-document] p'],
   ['html p', '[data-document] p'],
   ['[epub|type~="z3998:verse"] p', '[data-epub-type~="z3998:verse"] p'],
@@ -57,4 +57,14 @@ it.each([
 
 it('keeps the rules for all screens', () => {
   expect(parseStylesheet('@media screen { p { float: left } }').css).toBe('p{float:left}');
+});
+
+it.each([
+  ['an @import', '@import "a.css";'],
+  ['a brace in a string', 'i::before { content: "{" }'],
+  ['a brace in a comment', '/* } { */'],
+  ['a stray brace', '}'],
+  ['deep nesting', `${'a,b{'.repeat(10_000)}${'}'.repeat(10_000)}`],
+])('keeps a rule after %s', (_, prefix) => {
+  expect(parseStylesheet(`${prefix} p { float: left }`).css).toBe('p{float:left}');
 });

@@ -1,6 +1,5 @@
 import { createNameSet } from '../markup/elementNames';
-
-export type Declaration = [property: string, value: string];
+import type { Declaration } from './parseRules';
 
 const KEPT_PROPERTIES = createNameSet(`
   border-collapse border-spacing break-inside caption-side clear direction empty-cells float
@@ -41,6 +40,7 @@ const EMS_PER_UNIT: Record<string, number> = {
 const MAX_SPACING_EM = 4;
 const MAX_SPACING_PERCENT = 25;
 const MAX_WIDTH_EM = 12;
+const MAX_VALUE_LENGTH = 100;
 
 /** Keeps the declarations that shape text, and drops those that the reader's appearance decides. */
 export function sanitiseDeclarations(declarations: Declaration[]): string {
@@ -56,6 +56,7 @@ export function sanitiseDeclarations(declarations: Declaration[]): string {
     ([property, value]) => property === 'float' && value !== 'none',
   );
   return normalised
+    .filter(([, value]) => value.length <= MAX_VALUE_LENGTH)
     .filter(([property]) => property !== 'line-height' || isFloated)
     .map(([property, value]) => sanitiseDeclaration(property, value))
     .filter(Boolean)
