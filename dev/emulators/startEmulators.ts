@@ -65,6 +65,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   if (shouldWatch) await build.watch();
 
   const firebase = spawnFirebase(projectDirectory, dataDirectory);
+  // A detached process would outlive a parent that exits without calling `stop`.
+  process.once('exit', () => firebase.kill('SIGINT'));
   const exited = new Promise<void>((resolve) => firebase.once('close', () => resolve()));
   const log = createWriteStream(logPath);
   firebase.stdout.pipe(log, { end: false });
