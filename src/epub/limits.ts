@@ -10,6 +10,7 @@ export const LIMITS = {
   uncompressedByteCount: 500 * MEGABYTE,
   entryByteCount: 64 * MEGABYTE,
   spineItemCount: 10_000,
+  chapterCount: 10_000,
   spineByteCount: 64 * MEGABYTE,
   nestingDepth: 200,
 };

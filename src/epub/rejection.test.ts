@@ -99,6 +99,15 @@ it.each([
       }),
   ],
   [
+    'chapterCount',
+    () =>
+      buildEpub({
+        documents: [
+          { href: 'a.xhtml', body: `<h2>A</h2>${repeatWord(50)}`.repeat(LIMITS.chapterCount + 1) },
+        ],
+      }),
+  ],
+  [
     'nestingDepth',
     () => buildEpub({ chapters: [{ title: 'A', html: '<div>'.repeat(LIMITS.nestingDepth) }] }),
   ],

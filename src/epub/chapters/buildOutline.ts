@@ -1,5 +1,6 @@
 import type { ChapterBoundary, SourcePoint } from '@contracts/chapter';
 
+import { assertWithinLimit } from '../limits';
 import type { Navigation } from '../publication/readNavigation';
 import type { SpineDocument } from '../publication/readSpine';
 import type { StoredTocEntry } from '../storedBook';
@@ -61,6 +62,7 @@ export async function buildOutline(
   const chapters = mergeShortSegments(book, segments).flatMap((chapter) =>
     divideBySize(book, chapter),
   );
+  assertWithinLimit('chapterCount', chapters.length);
   await slicer.yieldIfNeeded();
 
   const titles = createTitles(book, chapters, evidence, language);

@@ -29,25 +29,23 @@ export interface Section extends LineRange {
 export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): TocSectionStart[] {
   const starts: TocSectionStart[] = [];
   // An entry without a link starts where the next one does, so the list is read backwards.
-  for (const { label, depth, target } of [...entries].reverse()) {
+  for (const entry of [...entries].reverse()) {
+    const { depth, target } = entry;
     const next = starts.at(-1);
     const start = target ? book.findLineIndex(target) : next?.start;
     if (start === null || start === undefined) continue;
-    const cleanLabel = removeCaption(book, start, label).slice(0, MAX_LABEL_LENGTH);
+    const label = removeCaption(book, start, entry.label).slice(0, MAX_LABEL_LENGTH);
     const href = target ? formatReference(target) : (next?.href ?? '');
-    const labelType = classifyLabel(cleanLabel);
-    starts.push({
-      start: labelType === 'chapter' ? skipLeadingMatter(book, start) : start,
-      depth,
-      href,
-      label: cleanLabel,
-      labelType,
-    });
+    starts.push({ start, depth, href, label, labelType: classifyLabel(label) });
   }
-  return starts.reverse().sort((first, second) => first.start - second.start);
+  starts.reverse();
+
+  const firstChapter = starts.find(({ labelType }) => labelType === 'chapter');
+  if (firstChapter) firstChapter.start = skipLeadingMatter(book, firstChapter.start);
+  return starts.sort((first, second) => first.start - second.start);
 }
 
-/** A chapter's entry can point to the start of a file that opens with a preface. */
+/** The first chapter's entry can point to the start of a file that opens with a preface. */
 function skipLeadingMatter(book: BookText, start: number): number {
   const { division, spineIndex } = book.getLine(start);
   if (!book.isDocumentStart(start)) return start;

@@ -1,6 +1,13 @@
 import { BLOCK_ELEMENTS } from '../markup/elementNames';
-import { findClosest, getTextContent, isElement, type MarkupElement } from '../markup/nodes';
+import {
+  findClosest,
+  getTextContent,
+  isElement,
+  type MarkupElement,
+  type MarkupNode,
+} from '../markup/nodes';
 import { getSemanticTypes, isNote } from '../markup/semantics';
+import { findChildIndex } from './findChildIndex';
 
 const NOTE_REFERENCE_CLASS_PATTERN = /fnanchor|note[-_]?(?:ref|anchor|link|call)|fnref/i;
 const BRACKETED_MARKER_PATTERN = /^(?:[[({]\w{1,4}[\])}]|[*†‡§]+)$/;
@@ -12,6 +19,7 @@ export function isNoteReference(link: MarkupElement): boolean {
   if (NOTE_REFERENCE_CLASS_PATTERN.test(link.attributes.class ?? '')) return true;
 
   const marker = getTextContent(link).trim();
+  if (marker === '') return false;
   const isRaised =
     link.parent?.name === 'sup' ||
     link.children.some((child) => isElement(child) && child.name === 'sup');
@@ -22,11 +30,10 @@ export function isNoteReference(link: MarkupElement): boolean {
   return isMarker && !startsBlock(link) && !findClosest(link, isNote);
 }
 
-export function startsBlock(element: MarkupElement): boolean {
+function startsBlock(element: MarkupElement): boolean {
   for (let node = element; node.parent && !BLOCK_ELEMENTS.has(node.name); node = node.parent) {
-    for (const sibling of node.parent.children) {
-      if (sibling === node) break;
-      if (getTextContent(sibling).trim() !== '') return false;
+    for (let index = findChildIndex(node) - 1; index >= 0; index--) {
+      if (getTextContent(node.parent.children[index] as MarkupNode).trim() !== '') return false;
     }
   }
   return true;

@@ -12,6 +12,11 @@ it.each([
   ['has no page numbers', '<p>a <span epub:type="pagebreak">12</span>b</p>', 'a b'],
   ['has no note markers', '<p>a<a epub:type="noteref" href="#n">1</a> b</p>', 'a b'],
   ['has no footnote bodies', '<p>a</p><aside epub:type="footnote">He dies later.</aside>', 'a'],
+  [
+    'has the letter of an illustrated initial',
+    '<p><span><img src="e.png" alt="E"/></span>lizabeth</p>',
+    'Elizabeth',
+  ],
   ['has no ruby text', '<p><ruby>山<rp>(</rp><rt>やま</rt><rp>)</rp></ruby>路</p>', '山路'],
   ['joins Chinese lines that the source wraps', '<p>混沌未分，\n天地亂</p>', '混沌未分，天地亂'],
   ['has the notes of a chapter that is nothing else', '<p class="footnote">a</p>', 'a'],

@@ -24,8 +24,10 @@ export function joinRuns(
   range: TextRange = { start: 0, end: text.length },
 ): string {
   const lines = new Map<number, string>();
-  for (const { start, end, lineIndex } of runs) {
-    const part = text.slice(Math.max(start, range.start), Math.min(end, range.end));
+  for (const { start, end, initial, lineIndex } of runs) {
+    const part =
+      (start >= range.start ? initial : '') +
+      text.slice(Math.max(start, range.start), Math.min(end, range.end));
     lines.set(lineIndex, (lines.get(lineIndex) ?? '') + part);
   }
   return [...lines.values()]

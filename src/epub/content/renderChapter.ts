@@ -22,6 +22,7 @@ import type { TimeSlicer } from '../TimeSlicer';
 import type { TextRange } from '../types';
 import { getNamespace, getOutputName, type Namespace, TABLE_CHILDREN } from './allowlist';
 import { expandFences } from './expandFences';
+import { findChildIndex } from './findChildIndex';
 import type { Slice } from './loadSlices';
 import { isNoteReference } from './noteReferences';
 import {
@@ -42,6 +43,8 @@ export interface Run extends TextRange {
   /** An element for the space that stands for an image. */
   node: MarkupNode;
   role: RunRole;
+  /** The letter that an illustrated initial before the run depicts, or an empty string. */
+  initial: string;
   /** Runs with the same value are on one line: no block boundary or line break is between them. */
   lineIndex: number;
 }
@@ -62,6 +65,8 @@ interface Context {
   role: RunRole;
   isPageMarker: boolean;
 }
+
+const INITIAL_PATTERN = /^[“‘"']?[A-Z\u00c0-\u00de\u0410-\u042f]$/;
 
 /** Produces sanitised markup whose text the HTML parser neither drops nor reorders. */
 export async function renderChapter(slices: Slice[], slicer: TimeSlicer): Promise<RenderedChapter> {
@@ -87,6 +92,7 @@ class ChapterRenderer {
   readonly imagePaths = new Set<string>();
   private textLength = 0;
   private lineIndex = 0;
+  private pendingInitial = '';
 
   renderSlice(slice: Slice): void {
     const { hidden, ...attributes } = getDocumentAttributes(slice.root);
@@ -141,7 +147,9 @@ class ChapterRenderer {
     if (text === '') return;
     const start = this.textLength;
     this.textLength += text.length;
-    this.runs.push({ start, end: this.textLength, slice, node, role, lineIndex: this.lineIndex });
+    const { lineIndex, pendingInitial: initial } = this;
+    this.pendingInitial = '';
+    this.runs.push({ start, end: this.textLength, slice, node, role, initial, lineIndex });
     this.textParts.push(text);
     this.htmlParts.push(escapeText(text));
   }
@@ -193,6 +201,11 @@ class ChapterRenderer {
       this.htmlParts.push(
         `<img${formatAttribute('data-image', imagePath)}${renderAttributes(image, 'html')}>`,
       );
+      const description = image.attributes.alt ?? '';
+      if (INITIAL_PATTERN.test(description)) {
+        this.pendingInitial = description;
+        continue;
+      }
       // A text offset identifies each image page only if a character separates two images.
       const previousRun = this.runs.at(-1);
       const isInText =
@@ -212,8 +225,7 @@ class ChapterRenderer {
 }
 
 function hasFollowingText(element: MarkupElement): boolean {
-  const siblings = element.parent?.children ?? [];
-  const next = siblings[siblings.indexOf(element) + 1];
+  const next = element.parent?.children[findChildIndex(element) + 1];
   return next !== undefined && !isElement(next);
 }
 

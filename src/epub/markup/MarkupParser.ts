@@ -72,8 +72,10 @@ export class MarkupParser implements TokenizerCallbacks {
     while (this.writtenLength < targetLength) {
       const start = this.writtenLength;
       this.writtenLength = Math.min(start + WRITE_LENGTH, targetLength);
-      this.tokenizer.write(this.source.slice(start, this.writtenLength));
-      if (this.rawText.length > MAX_TEXT_NODE_LENGTH) this.flushCompleteLines();
+      const part = this.source.slice(start, this.writtenLength);
+      this.tokenizer.write(part);
+      if (this.rawText.length > MAX_TEXT_NODE_LENGTH && part.includes('\n'))
+        this.flushCompleteLines();
       onProgress?.(this.writtenLength / targetLength);
       await slicer.yieldIfNeeded();
     }

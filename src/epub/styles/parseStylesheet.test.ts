@@ -37,6 +37,7 @@ it.each([
   ],
   ['a border without its colour', 'border: 1px solid rgb(0, 0, 0)', 'border:1px solid'],
   ['preformatted text, wrapped', 'white-space: pre', 'white-space:pre-wrap'],
+  ['a narrow column, widened', 'width: 35%', 'width:max(35%,min(14em,100%))'],
   ['a wide margin, narrowed', 'margin: 0 auto 0 40%', 'margin:0 auto 0 25%'],
 ])('keeps %s', (_, declarations, expectedBlock) => {
   expect(parseStylesheet(`p { ${declarations} }`).css).toBe(`p{${expectedBlock}}`);

@@ -40,6 +40,9 @@ const EMS_PER_UNIT: Record<string, number> = {
 const MAX_SPACING_EM = 4;
 const MAX_SPACING_PERCENT = 25;
 const MAX_WIDTH_EM = 12;
+/** Anything narrower is an ornament or a table's number column. */
+const MIN_COLUMN_PERCENT = 25;
+const MIN_COLUMN_EM = 14;
 const MAX_VALUE_LENGTH = 100;
 
 /** Keeps the declarations that shape text, and drops those that the reader's appearance decides. */
@@ -88,7 +91,8 @@ function sanitiseDeclaration(property: string, value: string): string | null {
       return /^[\d.]+(?:em|%)?$/.test(value) ? `line-height:${value}` : null;
     case 'width':
     case 'max-width':
-      return value.endsWith('%') || isSmallLength(value) ? `${property}:${value}` : null;
+      if (value.endsWith('%')) return `${property}:${widenColumn(value)}`;
+      return isSmallLength(value) ? `${property}:${value}` : null;
     case 'height':
       return isSmallLength(value) ? `height:${value}` : null;
     case 'white-space':
@@ -104,6 +108,13 @@ function sanitiseDeclaration(property: string, value: string): string | null {
 
 function isSmallLength(value: string): boolean {
   return /^[\d.]+e[mx]$/.test(value) && parseFloat(value) <= MAX_WIDTH_EM;
+}
+
+/** A third of a printed page holds a line of verse; a third of a phone holds one word. */
+function widenColumn(percentage: string): string {
+  return parseFloat(percentage) < MIN_COLUMN_PERCENT
+    ? percentage
+    : `max(${percentage},min(${MIN_COLUMN_EM}em,100%))`;
 }
 
 function limitSpacing(value: string): string {
