@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
       await openSettings(app);
       await page.route('**/syncRecords', (route) => route.abort());
       await tapButton(app, 'Sync now');
-      await page.getByText("Couldn't sync").waitFor();
+      await page.getByText('Couldn’t sync').waitFor();
       await capture('settings-sync-error');
 
       await app.setOffline(true);
@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
       await capture('settings-delete', { isMain: true });
       await page.route('**/deleteMyData', (route) => route.abort());
       await tapButton(app, 'Delete everything');
-      await page.getByText("Deletion didn't finish").waitFor();
+      await page.getByText('Deletion didn’t finish').waitFor();
       await capture('settings-delete-error');
       await tapButton(app, 'Cancel');
 
@@ -106,7 +106,7 @@ export const scenes: Scene[] = [
         await auth.signOut();
         await auth.signInAs(login);
       }, app.login);
-      await page.getByText("Couldn't open your library").waitFor();
+      await page.getByText('Couldn’t open your library').waitFor();
       await capture('storage-read-error');
     },
   },

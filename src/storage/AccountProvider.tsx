@@ -70,8 +70,8 @@ function AccountLoader({ initialUser, onRetry, children }: PropsWithChildren<Acc
         <EmptyState
           icon={DatabaseZap}
           color="danger"
-          title="Couldn't open your library"
-          message="This phone's storage didn't respond. Nothing has been changed or removed."
+          title="Couldn’t open your library"
+          message="This phone’s storage didn’t respond. Nothing has been changed or removed."
         >
           <Button label="Try again" onPress={onRetry} />
           <Button label="Sign out" variant="plain" onPress={services.auth.signOut} />
@@ -90,7 +90,7 @@ function watchAccount(account: Account): () => void {
     showToast({
       icon: TriangleAlert,
       iconColor: 'danger',
-      message: "Couldn't save your changes. Free up some space and Hitherto will try again.",
+      message: 'Couldn’t save your changes. Free up some space and Hitherto will try again.',
     });
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -1,4 +1,4 @@
-import { getAuth } from 'firebase-admin/auth';
+import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 
 import { adminApp, database, getUserReference } from '../firestore/database';
 import { markUserDeleted } from '../firestore/userTransaction';
@@ -8,8 +8,11 @@ import type { RequestContext } from '../http/RequestContext';
 export async function deleteUserData(_request: unknown, { userId }: RequestContext) {
   await markUserDeleted(userId);
   await database.recursiveDelete(getUserReference(userId));
-  // Unlike `deleteUser`, this succeeds when a concurrent request has already deleted the user.
-  const { errors } = await getAuth(adminApp).deleteUsers([userId]);
-  if (errors[0]) throw errors[0].error;
+  try {
+    await getAuth(adminApp).deleteUser(userId);
+  } catch (error) {
+    // A concurrent request can delete the user first.
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+  }
   return {};
 }

@@ -14,12 +14,12 @@ const CONFIRMATION = {
   icon: Trash2,
   title: 'Delete all your data?',
   message:
-    "Your account, books, notes and reading history will be erased from this phone and the server. This can't be undone.",
+    'Your account, books, notes and reading history will be erased from this phone and the server. This can’t be undone.',
 };
 
 const FAILURE = {
   icon: TriangleAlert,
-  title: "Deletion didn't finish",
+  title: 'Deletion didn’t finish',
   message:
     'Some of your data may still be there. Check your connection and try again to remove the rest.',
 };
@@ -41,7 +41,7 @@ export function DeleteDataDialog({ onClose }: { onClose(): void }) {
     return (
       <Dialog
         icon={WifiOff}
-        title="You're offline"
+        title="You’re offline"
         message="Deleting your data needs a connection, so that it's removed from the server too. Nothing has been removed."
         onDismiss={onClose}
       />

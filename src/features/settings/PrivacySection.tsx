@@ -80,7 +80,7 @@ export function PrivacySection() {
             statements={[
               [
                 'When on,',
-                `chapters you've read go to ${aiProviderName} for summaries and insights. Reading personality uploads book titles and reading habits.`,
+                `chapters you’ve read go to ${aiProviderName} for summaries and insights. Reading personality uploads book titles and reading habits.`,
               ],
               ['When off,', 'nothing goes to the AI.'],
               [

@@ -52,7 +52,7 @@ export function SettingsScreen() {
             />
             <SwitchRow
               title="Reflection questions"
-              description="One a day, at a chapter's end."
+              description="One a day, at a chapter’s end."
               icon={MessageCircleQuestionMark}
               iconColor="accent-text"
               isOn={showsReflectionQuestions}

@@ -7,10 +7,10 @@ import { useAccount } from '@/storage/AccountContext';
 
 const MESSAGES = {
   saved:
-    "Your books and any changes that haven't synced stay on this phone, ready for when you sign in again.",
+    'Your books and any changes that haven’t synced stay on this phone, ready for when you sign in again.',
   unsaved:
-    "Your latest changes couldn't be saved on this phone and may be lost. Free up some space first to keep them.",
-  failed: "Couldn't sign you out. Try again.",
+    'Your latest changes couldn’t be saved on this phone and may be lost. Free up some space first to keep them.',
+  failed: 'Couldn’t sign you out. Try again.',
 };
 
 export function SignOutDialog({ onClose }: { onClose(): void }) {

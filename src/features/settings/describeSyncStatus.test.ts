@@ -14,9 +14,9 @@ const SYNCED_FACTS = {
 it.each([
   ['Up to date', {}],
   ['Sync is off', { isEnabled: false, isOnline: false }],
-  ["You're offline", { isOnline: false, failureCount: 1 }],
+  ['You’re offline', { isOnline: false, failureCount: 1 }],
   ['Syncing…', { isSyncing: true, failureCount: 1 }],
-  ["Couldn't sync", { failureCount: 1 }],
+  ['Couldn’t sync', { failureCount: 1 }],
   ['2 changes not synced', { rejectedRecordCount: 2 }],
 ])('has the title "%s" for %j', (expectedTitle, facts) => {
   expect(describeSyncStatus({ ...SYNCED_FACTS, ...facts }, NOW).title).toBe(expectedTitle);

@@ -31,13 +31,13 @@ export function describeSyncStatus(facts: SyncFacts, now: number): SyncStatus {
   if (!facts.isOnline) {
     return {
       kind: 'offline',
-      title: "You're offline",
+      title: 'You’re offline',
       detail: 'Changes will sync when you reconnect',
     };
   }
   if (facts.isSyncing) return { kind: 'syncing', title: 'Syncing…', detail: lastSync };
   if (facts.failureCount > 0) {
-    return { kind: 'failed', title: "Couldn't sync", detail: 'Your changes are safe' };
+    return { kind: 'failed', title: 'Couldn’t sync', detail: 'Your changes are safe' };
   }
   if (facts.rejectedRecordCount > 0) {
     const title = `${formatCount(facts.rejectedRecordCount, 'change')} not synced`;

@@ -5,6 +5,7 @@ import { TEST_USER } from '@dev/fakes/createFakeAuth';
 import { openTestAccount } from '@/storage/testing/openTestAccount';
 import { addTestBook, createAnnotationFields } from '@/storage/testing/testRecords';
 
+import { deleteUserData } from '../../../functions/src/account/deleteUserData';
 import { adminApp, database, getUserReference } from '../../../functions/src/firestore/database';
 import { markUserDeleted } from '../../../functions/src/firestore/userTransaction';
 import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecords';
@@ -80,6 +81,15 @@ it('completes when it is repeated after a lost response', async () => {
   await deleteAccount(phone);
 
   expect(phone.services.keyValueStore.entries.size).toBe(0);
+});
+
+it('succeeds when a concurrent request has already deleted the Auth user', async () => {
+  const { serverUser, userId } = await createUserWithData();
+  await serverUser.deleteAccount();
+
+  await deleteUserData({}, { userId });
+
+  expect(await readUserDocuments(userId)).toEqual({});
 });
 
 it('lets no other signed-in device upload anything', async () => {

@@ -1,3 +1,4 @@
+import { enqueueFileTask } from '@/features/import/fileCleanup';
 import { FunctionError } from '@/services/functionsClient';
 import type { Account } from '@/storage/account';
 import { deleteNamespace } from '@/storage/namespace';
@@ -18,6 +19,7 @@ export async function deleteAccount(account: Account): Promise<void> {
   });
   await storage.writeQueue.close();
   await deleteNamespace(services.keyValueStore, user.id);
-  await services.bookStore.deleteAll(user.id);
+  // Queued, so that an import in progress cannot write files afterwards.
+  await enqueueFileTask(() => services.bookStore.deleteAll(user.id));
   await services.auth.signOut();
 }

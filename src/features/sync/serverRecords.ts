@@ -8,6 +8,7 @@ import {
 import { resolveConflict } from '@contracts/conflicts';
 import type { Change } from '@contracts/sync';
 
+import { deleteBookFiles } from '@/features/import/fileCleanup';
 import type { Account } from '@/storage/account';
 import { discardBookRecords, loadBookRecords } from '@/storage/books';
 import type { Storage } from '@/storage/storage';
@@ -47,15 +48,14 @@ function storeServerRecord(storage: Storage, { collection, record }: ServerRecor
 }
 
 function applyBookDeletion(account: Account, bookId: string): void {
-  const { storage, services, user } = account;
+  const { storage } = account;
   const book = storage.books.get(bookId);
   const deletion = storage.bookDeletions.get(bookId);
   if (!deletion || (book && !isCopyDeleted(book.addedAt, deletion))) return;
 
   discardBookRecords(account, bookId);
   if (!book) return;
-  // Files that remain are unreachable, and the next import of the book replaces them.
-  services.bookStore.delete(`${user.id}/${bookId}`).catch(() => {});
+  void deleteBookFiles(account, bookId);
   // Uploading it again removes any AI result that this device requested in the meantime.
   storage.bookDeletions.replica.setEntry({ record: deletion, isUnsynced: true });
 }

@@ -129,7 +129,11 @@ export function ExportSheet({ onClose }: { onClose(): void }) {
         )}
       />
       <View className="gap-3 border-t border-border px-5 pb-3 pt-4">
-        <SegmentedControl options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+        <SegmentedControl<ExportFormat>
+          options={FORMAT_OPTIONS}
+          value={format}
+          onChange={setFormat}
+        />
         <Text variant="secondary" className="text-center">
           {FORMAT_HINTS[format]}
         </Text>
@@ -137,7 +141,7 @@ export function ExportSheet({ onClose }: { onClose(): void }) {
           <Banner
             icon={TriangleAlert}
             color="danger"
-            message="Couldn't create the file. Try again."
+            message="Couldn’t create the file. Try again."
           />
         )}
         <Button
