@@ -12,6 +12,11 @@ export const browserSharingService: SharingService = {
     saveAsDownload(name, URL.createObjectURL(new Blob([text], { type: mimeType })));
   },
   async shareViewImage(view, size) {
-    saveAsDownload('Hitherto.png', await captureRef(view, { ...size, result: 'data-uri' }));
+    // html2canvas finds a font's baseline with an inline image, which Tailwind makes a block.
+    const style = document.head.appendChild(document.createElement('style'));
+    style.textContent = 'img { display: inline }';
+    const dataUri = await captureRef(view, { ...size, result: 'data-uri' });
+    style.remove();
+    saveAsDownload('Hitherto.png', dataUri);
   },
 };
