@@ -1,8 +1,9 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 
+import type { HighlightColor } from '@contracts/annotation';
 import { MAX_NOTE_LENGTH } from '@contracts/limits';
 
 import { Button } from '@/components/Button';
@@ -51,6 +52,7 @@ function NoteForm({ annotation: initialAnnotation, onClose }: NoteSheetProps) {
     () => deviceValues.get(getNoteDraftValue(annotation)) ?? annotation.noteBody ?? '',
   );
   const palette = usePalette();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isTooLong = text.trim().length > MAX_NOTE_LENGTH;
 
   useEffect(() => {
@@ -67,9 +69,18 @@ function NoteForm({ annotation: initialAnnotation, onClose }: NoteSheetProps) {
     saveNoteDraft(account, annotation, newText);
   }
 
+  function changeColor(color: HighlightColor) {
+    void annotations.put({ ...annotation, color });
+    // Committing the draft also sets `kind`, so that a colour without text is a highlight.
+    saveNoteDraft(account, annotation, text);
+  }
+
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
+        // Above the keyboard of a small phone, the field must stay in view rather than the passage.
+        onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerClassName="gap-3 px-5 pb-2"
@@ -104,11 +115,8 @@ function NoteForm({ annotation: initialAnnotation, onClose }: NoteSheetProps) {
       </ScrollView>
       <View className="gap-1 px-5 pb-3">
         <NoteLength length={text.trim().length} />
-        <View className="-ml-2 flex-row items-center">
-          <ColorPicker
-            value={annotation.color}
-            onChange={(color) => void annotations.put({ ...annotation, color })}
-          />
+        <View className="-ml-2 flex-row flex-wrap items-center justify-end">
+          <ColorPicker value={annotation.color} onChange={changeColor} />
           <View className="flex-1" />
           {storedAnnotation && (
             <IconButton

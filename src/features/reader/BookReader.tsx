@@ -35,10 +35,9 @@ interface BookReaderProps {
   chapters: Chapter[];
   /** Read once, at mount. */
   initialJump: Jump;
-  onRetry(): void;
 }
 
-export function BookReader({ book, chapters, initialJump, onRetry }: BookReaderProps) {
+export function BookReader({ book, chapters, initialJump }: BookReaderProps) {
   const account = useAccount();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -49,7 +48,8 @@ export function BookReader({ book, chapters, initialJump, onRetry }: BookReaderP
   // The last chapter, while the closing screen is shown.
   const [closedContent, setClosedContent] = useState<ChapterContent | null>(null);
 
-  const session = useReadingSession(book.id, { isActive: isFocused && !closedContent });
+  const isReading = isFocused && !closedContent;
+  const session = useReadingSession(book.id, { isActive: isReading });
   const [controller] = useState(() =>
     createReaderController(account, book, initialJump, {
       onProgress: session.recordProgress,
@@ -57,10 +57,9 @@ export function BookReader({ book, chapters, initialJump, onRetry }: BookReaderP
     }),
   );
   const { page, isVisiting, hasFailed } = useStore(controller.store);
-  const createAnswer = useChapterQuestion(controller, chapters);
+  const createAnswer = useChapterQuestion(controller, book.id, chapters);
 
-  useEffect(() => controller.connect(), [controller]);
-  useEffect(() => (isFocused ? controller.leavePage : undefined), [controller, isFocused]);
+  useEffect(() => (isFocused ? controller.connect() : undefined), [controller, isFocused]);
 
   async function followLink(link: PageMessageOf<'linkTapped'>) {
     const openedBook = await controller.getOpenedBook();
@@ -105,8 +104,8 @@ export function BookReader({ book, chapters, initialJump, onRetry }: BookReaderP
 
   return (
     <View className="flex-1" onTouchStart={session.recordActivity}>
-      {isFocused && !session.isIdle && <KeepAwake />}
-      <View className="flex-1" aria-hidden={closedContent !== null}>
+      {isReading && !session.isIdle && <KeepAwake />}
+      <View className="flex-1" collapsable={false} aria-hidden={closedContent !== null}>
         <View
           className="flex-1"
           style={{
@@ -124,7 +123,7 @@ export function BookReader({ book, chapters, initialJump, onRetry }: BookReaderP
           <View className="flex-1">
             <PageView controller={controller} onMessage={handleMessage} />
             {!page && !hasFailed && <PageSkeleton />}
-            {hasFailed && <PageFailure onRetry={onRetry} />}
+            {hasFailed && <PageFailure onRetry={controller.reloadPage} />}
             {page && menuTarget && (
               <AnnotationMenu
                 target={menuTarget}

@@ -28,10 +28,13 @@ export function PageView({
   }, [postMessage, theme, font, fontSize, lineHeight]);
 
   function receiveMessage(json: string) {
-    const message = pageMessageSchema.parse(JSON.parse(json));
+    const { data: message, error } = pageMessageSchema.safeParse(JSON.parse(json));
+    // An exception in a native event handler would close the app.
+    if (!message) return console.error(error);
+    handleMessage(message);
+    // This precedes the chapter, which the controller sends asynchronously.
     if (message.type === 'ready')
       postMessage(createAppearanceMessage({ theme, font, fontSize, lineHeight }));
-    handleMessage(message);
     onMessage(message);
   }
 

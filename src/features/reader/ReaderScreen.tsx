@@ -1,6 +1,5 @@
 import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Book } from '@contracts/book';
@@ -23,7 +22,6 @@ export function ReaderScreen({ book }: { book: Book }) {
   const hasFile = useHasBookFile(book.id);
   const { theme } = usePreferences();
   const isFocused = useIsFocused();
-  const [attemptCount, setAttemptCount] = useState(0);
 
   function getInitialJump(): Jump {
     const annotation = annotationId ? storage.annotations.get(annotationId) : undefined;
@@ -42,15 +40,7 @@ export function ReaderScreen({ book }: { book: Book }) {
       <Stack.Screen options={{ gestureEnabled: false }} />
       {isFocused && <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />}
       <View className="flex-1 bg-background">
-        {chapters && (
-          <BookReader
-            key={attemptCount}
-            book={book}
-            chapters={chapters}
-            initialJump={getInitialJump()}
-            onRetry={() => setAttemptCount(attemptCount + 1)}
-          />
-        )}
+        {chapters && <BookReader book={book} chapters={chapters} initialJump={getInitialJump()} />}
       </View>
     </ThemeScope>
   );

@@ -6,7 +6,7 @@ import type { Chapter } from '@contracts/chapter';
 import { useToday } from '@/features/stats/useToday';
 import { useAccount } from '@/storage/AccountContext';
 import type { DeviceValue } from '@/storage/deviceValues';
-import { useDeviceValue, usePreferences, useRecords } from '@/storage/hooks';
+import { useBookRecords, useDeviceValue, usePreferences } from '@/storage/hooks';
 
 import { selectQuestion } from './questions';
 
@@ -17,34 +17,34 @@ const LAST_SHOWN_QUESTION: DeviceValue<{ dayNumber: number; chapterId: string } 
 };
 
 /**
- * The question to show below `chapter`, or null. The first chapter whose last page the reader sees
- * takes the day's question, and keeps it until it is answered.
+ * Today's question and the one of `chapters` that it belongs below, or null. It follows
+ * `currentChapter` until the reader sees a last page, and then stays there until it is answered.
  */
 export function useDailyQuestion(
-  chapter: Chapter | undefined,
+  bookId: string,
+  chapters: Chapter[],
+  currentChapter: Chapter | undefined,
   isLastPageVisible: boolean,
-): string | null {
-  const annotations = useRecords(useAccount().storage.annotations);
+): { chapterIndex: number; question: string } | null {
+  const annotations = useBookRecords(useAccount().storage.annotations, bookId);
   const { showsReflectionQuestions } = usePreferences();
   const [lastShown, setLastShown] = useDeviceValue(LAST_SHOWN_QUESTION);
   const dayNumber = useToday();
   const question = selectQuestion(dayNumber);
 
-  const isAvailable =
-    showsReflectionQuestions &&
-    chapter !== undefined &&
-    (lastShown?.dayNumber !== dayNumber || lastShown.chapterId === chapter.id) &&
-    !annotations.some(
-      (annotation) =>
-        annotation.question === question &&
-        annotation.bookId === chapter.bookId &&
-        annotation.chapterIndex === chapter.index,
-    );
+  const wasShownToday = lastShown?.dayNumber === dayNumber;
+  const chapter = wasShownToday
+    ? chapters.find(({ id }) => id === lastShown.chapterId)
+    : currentChapter;
+  const isAnswered = annotations?.some(
+    (annotation) => annotation.question === question && annotation.chapterIndex === chapter?.index,
+  );
+  const isAvailable = showsReflectionQuestions && chapter !== undefined && !isAnswered;
 
-  const shownChapterId = isAvailable && isLastPageVisible ? chapter.id : null;
+  const shownChapterId = isAvailable && isLastPageVisible && !wasShownToday ? chapter.id : null;
   useEffect(() => {
     if (shownChapterId !== null) void setLastShown({ dayNumber, chapterId: shownChapterId });
   }, [shownChapterId, dayNumber, setLastShown]);
 
-  return isAvailable ? question : null;
+  return isAvailable ? { chapterIndex: chapter.index, question } : null;
 }

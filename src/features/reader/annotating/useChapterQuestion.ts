@@ -11,9 +11,10 @@ import { useAccount } from '@/storage/AccountContext';
 import type { ReaderController } from '../navigation/readerController';
 import { findLastPassage } from './passage';
 
-/** Keeps today's question below the current chapter. Returns a function that builds its answer. */
+/** Keeps today's question on the page. Returns a function that builds its answer. */
 export function useChapterQuestion(
   controller: ReaderController,
+  bookId: string,
   chapters: Chapter[],
 ): () => AnnotationFields | null {
   const account = useAccount();
@@ -22,8 +23,8 @@ export function useChapterQuestion(
   const chapter = getBodyChapters(chapters)
     .slice(0, -1)
     .find(({ index }) => index === page?.content.index && !isVisiting);
-  const question = useDailyQuestion(chapter, page?.isChapterEnd ?? false);
-  const chapterIndex = chapter?.index;
+  const dailyQuestion = useDailyQuestion(bookId, chapters, chapter, page?.isChapterEnd ?? false);
+  const { chapterIndex, question = null } = dailyQuestion ?? {};
 
   useEffect(() => {
     if (chapterIndex === undefined || question === null) return;

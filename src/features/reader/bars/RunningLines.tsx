@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Chapter } from '@contracts/chapter';
 
-import { formatMinutes } from '@/components/format';
+import { formatCount, formatMinutes } from '@/components/format';
 import { Text } from '@/components/Text';
 import { useReadingPace } from '@/features/stats/useReadingPace';
 
@@ -50,7 +50,10 @@ export function RunningFooter({ chapters, page }: RunningLineProps) {
   const wordsPerMinute = useReadingPace();
 
   function describeRemainder(currentPage: Page): string {
-    if (currentPage.isChapterEnd) return 'Last page in chapter';
+    const { isChapterEnd, isPictureChapter, pageCount, pageIndex } = currentPage;
+    if (isChapterEnd) return 'Last page in chapter';
+    if (isPictureChapter)
+      return `${formatCount(pageCount - pageIndex - 1, 'page')} left in chapter`;
     const minutes = describePage(chapters, currentPage).remainingWordCount / wordsPerMinute;
     return `${formatMinutes(Math.max(minutes, 1))} left in chapter`;
   }

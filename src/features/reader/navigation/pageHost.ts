@@ -1,6 +1,7 @@
 import type { Annotation } from '@contracts/annotation';
 
 import type { ChapterContent, OpenedBook } from '@/epub/types';
+import type { ReaderWebViewHandle } from '@/services/services';
 import type { Highlight, HostMessage } from '@/webview/messages';
 
 import type { Destination } from './destination';
@@ -8,7 +9,6 @@ import type { Destination } from './destination';
 interface PageHostOptions {
   getOpenedBook(): Promise<OpenedBook>;
   getAnnotations(): readonly Annotation[];
-  postMessage(message: HostMessage): void;
 }
 
 function listHighlights(content: ChapterContent, annotations: readonly Annotation[]): Highlight[] {
@@ -22,10 +22,16 @@ function listHighlights(content: ChapterContent, annotations: readonly Annotatio
 }
 
 /** Supplies the WebView's page with chapters, their highlights and their images. */
-export function createPageHost({ getOpenedBook, getAnnotations, postMessage }: PageHostOptions) {
+export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOptions) {
   const contents = new Map<number, ChapterContent>();
   const sentChapterIndexes = new Set<number>();
   let latestDestination: Destination | undefined;
+  let webView: ReaderWebViewHandle | null = null;
+  let hasPageStarted = false;
+
+  function postMessage(message: HostMessage): void {
+    if (hasPageStarted) webView?.postMessage(JSON.stringify(message));
+  }
 
   function sendHighlights(content: ChapterContent): void {
     const highlights = listHighlights(content, getAnnotations());
@@ -60,18 +66,36 @@ export function createPageHost({ getOpenedBook, getAnnotations, postMessage }: P
     return content;
   }
 
-  return {
-    loadContent,
-    sendChapter,
-    getContent: (chapterIndex: number) => contents.get(chapterIndex),
+  function resendChapter(chapterIndex: number): Promise<ChapterContent> {
+    sentChapterIndexes.delete(chapterIndex);
+    return sendChapter(chapterIndex);
+  }
 
-    /** A new page holds no chapters. */
-    resetPage: () => sentChapterIndexes.clear(),
+  return {
+    postMessage,
+    sendChapter,
+    resendChapter,
+    getContent: (chapterIndex: number) => contents.get(chapterIndex),
+    isDestination: (chapterIndex: number) => chapterIndex === latestDestination?.chapterIndex,
+
+    attachWebView(handle: ReaderWebViewHandle | null): void {
+      webView = handle;
+    },
+
+    /** Called when a page has started. It holds no chapters. */
+    resetPage(): void {
+      hasPageStarted = true;
+      sentChapterIndexes.clear();
+    },
 
     async showDestination(destination: Destination): Promise<void> {
-      latestDestination = destination;
-      const content = await sendChapter(destination.chapterIndex);
-      if (destination !== latestDestination) return;
+      // A copy, so that of two requests for one destination only the later is answered.
+      const request = { ...destination };
+      latestDestination = request;
+      await loadContent(destination.chapterIndex);
+      if (request !== latestDestination) return;
+      // An earlier jump that is still on its way can make the page drop this chapter.
+      const content = await resendChapter(destination.chapterIndex);
       postMessage({
         type: 'goTo',
         chapterIndex: content.index,
@@ -88,15 +112,13 @@ export function createPageHost({ getOpenedBook, getAnnotations, postMessage }: P
       }
     },
 
-    refreshHighlights(): void {
-      for (const content of contents.values()) {
-        if (sentChapterIndexes.has(content.index)) sendHighlights(content);
-      }
-    },
+    refreshHighlights: () => contents.forEach(sendHighlights),
 
     async sendImages(imagePaths: string[]): Promise<void> {
       const openedBook = await getOpenedBook();
       for (const imagePath of imagePaths) {
+        // A comic has hundreds of images, and encoding them would slow the next screen.
+        if (!webView) return;
         // An unreadable image must not keep the reader from the text around it.
         const dataUri = await openedBook.loadImage(imagePath).catch(() => null);
         postMessage({ type: 'setImage', imagePath, dataUri });

@@ -27,6 +27,8 @@ export function createProgressTracker(
   let scrolledRange: ScrolledRange | null = null;
   // Opening and closing a book must not mark a chapter that the reader has since marked unread.
   let hasTurnedForward = false;
+  /** Differs from the stored `cfi` after another device or screen has moved the position. */
+  let knownCfi: string | undefined;
 
   const listChapters = () => getChapters(account, bookId) ?? [];
 
@@ -37,11 +39,12 @@ export function createProgressTracker(
       isChapterEnd: page.isChapterEnd,
     };
     const percentBook = computePercentBook(listChapters(), chapterPosition);
+    knownCfi = page.content.convertOffsetToCfi(page.visibleRange.start);
     void positions.put({
       ...chapterPosition,
       id: bookId,
       bookId,
-      cfi: page.content.convertOffsetToCfi(page.visibleRange.start),
+      cfi: knownCfi,
       percentBook,
       scrollStartFraction: Math.min(scrolledRange?.startFraction ?? 1, page.startFraction),
     });
@@ -81,6 +84,11 @@ export function createProgressTracker(
 
   return {
     markIfScrolled,
+    hasStoredPositionMoved: () => positions.get(bookId)?.cfi !== knownCfi,
+
+    adoptStoredPosition(): void {
+      knownCfi = positions.get(bookId)?.cfi;
+    },
 
     /** Continues from a stored `position`, which `page` shows, without writing it. */
     restorePosition(page: Page, position: ReadingPosition | undefined): void {

@@ -5,9 +5,9 @@ import { getChapters } from '@/storage/chapters';
 import { openTestAccount } from '@/storage/testing/openTestAccount';
 
 import { addReaderBook } from '../testing/addReaderBook';
-import { createSimulatedPage, PAGE_COUNT } from '../testing/simulatedPage';
-import { locateChapterStart, locateOffset } from './destination';
-import { createReaderController } from './readerController';
+import { connectReader, moveTo } from '../testing/connectReader';
+import { PAGE_COUNT } from '../testing/simulatedPage';
+import { locateOffset } from './destination';
 
 let account;
 let book;
@@ -23,40 +23,9 @@ const listReadIndexes = () =>
   getChapters(account, book.id)
     .filter(({ isRead }) => isRead)
     .map(({ index }) => index);
-const moveTo = (chapterIndex) => ({
-  intent: 'move',
-  destination: locateChapterStart(chapterIndex),
-});
 const locateEnd = (chapterIndex) => ({ chapterIndex, getTarget: ({ text }) => text.length - 1 });
 
-async function openReader(initialJump = { intent: 'restore' }) {
-  const listeners = { onProgress: jest.fn(), onLastPageTurned: jest.fn() };
-  const controller = createReaderController(account, book, initialJump, listeners);
-  const page = createSimulatedPage(controller.handleMessage);
-  controller.attachWebView(page);
-  const disconnect = controller.connect();
-  page.startPage();
-  await waitForTasks();
-  return {
-    controller,
-    page,
-    listeners,
-    async turnPages(count, direction = 'forward') {
-      for (let turnIndex = 0; turnIndex < count; turnIndex++) {
-        page.turnPage(direction);
-        await waitForTasks();
-      }
-    },
-    async startJump(jump) {
-      controller.startJump(jump);
-      await waitForTasks();
-    },
-    close() {
-      controller.leavePage();
-      disconnect();
-    },
-  };
-}
+const openReader = (initialJump) => connectReader(account, book, initialJump);
 
 describe('position', () => {
   test('opens a new book at its first body chapter', async () => {

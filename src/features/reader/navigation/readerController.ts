@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Book, ReadingPosition } from '@contracts/book';
+import type { Book } from '@contracts/book';
 
-import type { OpenedBook, TextLocation } from '@/epub/types';
+import { memoize } from '@/epub/memoize';
+import type { TextLocation } from '@/epub/types';
 import { findOpeningChapter } from '@/features/books/progress';
 import { openStoredBook } from '@/features/books/storedBook';
-import type { ReaderWebViewHandle } from '@/services/services';
 import type { Account } from '@/storage/account';
 import { getChapters } from '@/storage/chapters';
-import type { HostMessage, PageMessage, PageMessageOf, TurnDirection } from '@/webview/messages';
+import type { PageMessage, PageMessageOf, TurnDirection } from '@/webview/messages';
 
 import { locateChapterStart, locateOffset, locatePosition, type Destination } from './destination';
 import { createPage, type Page } from './page';
@@ -45,22 +45,20 @@ export function createReaderController(
     hasFailed: false,
     pageLoadCount: 0,
   }));
-  let webView: ReaderWebViewHandle | null = null;
-  let openedBook: Promise<OpenedBook> | undefined;
-  /** The jump whose page has not appeared yet. */
-  let pendingJump: Jump | null = initialJump;
-  /** Differs from the stored position after another device or screen has moved it. */
-  let knownPosition: ReadingPosition | undefined;
+  let latestJump = initialJump;
+  /** True until the page of `latestJump` has appeared. */
+  let isJumpPending = true;
+  /** The page from which a turn is waiting for the neighbouring chapter. */
+  let edgePage: Page | null = null;
   let readLimit: TextLocation | undefined;
 
-  const getOpenedBook = () => (openedBook ??= openStoredBook(account, book));
-  const postMessage = (message: HostMessage) => webView?.postMessage(JSON.stringify(message));
+  const getOpenedBook = memoize(() => openStoredBook(account, book));
   const getAnnotations = () => annotations.getForBook(book.id) ?? [];
   const reportFailure = () => store.setState({ hasFailed: true });
   const hasChapter = (chapterIndex: number) =>
     getChapters(account, book.id)?.[chapterIndex] !== undefined;
 
-  const pageHost = createPageHost({ getOpenedBook, getAnnotations, postMessage });
+  const pageHost = createPageHost({ getOpenedBook, getAnnotations });
   const tracker = createProgressTracker(account, book.id, listeners);
 
   function getDestination(jump: Jump): Destination {
@@ -76,23 +74,38 @@ export function createReaderController(
   }
 
   function startJump(jump: Jump): void {
-    if (jump.intent !== 'restore') leavePage();
-    pendingJump = jump;
+    if (jump.intent === 'restore') tracker.adoptStoredPosition();
+    else leavePage();
+    latestJump = jump;
+    isJumpPending = true;
     pageHost.showDestination(getDestination(jump)).catch(reportFailure);
   }
 
-  function handleReady(): void {
-    const { page, isVisiting, pageLoadCount } = store.getState();
-    store.setState({ pageLoadCount: pageLoadCount + 1 });
-    pageHost.resetPage();
-    if (pendingJump) {
-      startJump(pendingJump);
+  /** Requests the current page again, or the page of a jump that has not appeared. */
+  function reloadPage(): void {
+    const { page, isVisiting } = store.getState();
+    store.setState({ hasFailed: false });
+    if (isJumpPending) {
+      startJump(latestJump);
     } else if (page && isVisiting) {
       const location = { chapterIndex: page.content.index, textOffset: page.visibleRange.start };
       startJump({ intent: 'visit', destination: locateOffset(location) });
     } else {
       startJump({ intent: 'restore' });
     }
+  }
+
+  function followStoredPosition(): void {
+    const isReading = isJumpPending
+      ? latestJump.intent === 'restore'
+      : !store.getState().isVisiting;
+    if (isReading && tracker.hasStoredPositionMoved()) startJump({ intent: 'restore' });
+  }
+
+  function handleReady(): void {
+    store.setState(({ pageLoadCount }) => ({ pageLoadCount: pageLoadCount + 1 }));
+    pageHost.resetPage();
+    reloadPage();
   }
 
   async function sendNeighbours(chapterIndex: number): Promise<void> {
@@ -102,15 +115,13 @@ export function createReaderController(
     }
   }
 
-  function rememberPosition(): void {
-    const { page, isVisiting } = store.getState();
-    if (!page || isVisiting) return;
-    knownPosition = positions.get(book.id);
-    readLimit = { chapterIndex: page.content.index, textOffset: page.visibleRange.end };
+  function updateReadLimit({ content, visibleRange }: Page): void {
+    if (store.getState().isVisiting) return;
+    readLimit = { chapterIndex: content.index, textOffset: visibleRange.end };
   }
 
   function completeJump(page: Page, intent: Jump['intent']): void {
-    pendingJump = null;
+    isJumpPending = false;
     store.setState({ isVisiting: intent === 'visit', hasFailed: false });
     if (intent === 'restore') tracker.restorePosition(page, positions.get(book.id));
     if (intent === 'move') tracker.recordJump(page);
@@ -118,64 +129,67 @@ export function createReaderController(
 
   function handlePageChanged(message: PageMessageOf<'pageChanged'>): void {
     const { cause, chapterIndex } = message;
+    pageHost.dropDistantChapters(chapterIndex);
+    // Messages take time in both directions, so this one can describe a page that a jump replaces.
+    const isSuperseded = cause === 'jump' ? !pageHost.isDestination(chapterIndex) : isJumpPending;
     const content = pageHost.getContent(chapterIndex);
-    if (!content) return;
+    if (isSuperseded || !content) return;
+
     const { page: previousPage, isVisiting } = store.getState();
     const page = createPage(content, message);
     store.setState({ page });
 
-    if (cause === 'jump' && pendingJump) completeJump(page, pendingJump.intent);
+    if (cause === 'jump') completeJump(page, latestJump.intent);
     if (previousPage && !isVisiting) {
       if (cause === 'forward') tracker.recordForwardTurn(previousPage, page);
       if (cause === 'backward') tracker.recordBackwardTurn(previousPage, page);
     }
-    rememberPosition();
+    updateReadLimit(page);
 
     if (cause === 'jump' || chapterIndex !== previousPage?.content.index) {
-      pageHost.dropDistantChapters(chapterIndex);
       void sendNeighbours(chapterIndex);
     }
   }
 
   async function handleEdgeReached(direction: TurnDirection): Promise<void> {
     const { page, isVisiting } = store.getState();
-    if (!page) return;
+    // The page springs back until the chapter arrives, so further turns are retries of the first.
+    if (!page || page === edgePage || isJumpPending) return;
     const neighbourIndex = page.content.index + (direction === 'forward' ? 1 : -1);
     if (hasChapter(neighbourIndex)) {
-      await pageHost.sendChapter(neighbourIndex);
-      if (store.getState().page === page) postMessage({ type: 'turnPage', direction });
+      edgePage = page;
+      await pageHost.resendChapter(neighbourIndex);
+      const isPageUnchanged = store.getState().page === page && !isJumpPending;
+      if (isPageUnchanged) pageHost.postMessage({ type: 'turnPage', direction });
     } else if (direction === 'forward' && !isVisiting) {
       tracker.recordFinalTurn(page);
-      rememberPosition();
     }
-  }
-
-  function followStoredPosition(): void {
-    const { page, isVisiting } = store.getState();
-    const hasMoved = positions.get(book.id)?.cfi !== knownPosition?.cfi;
-    if (hasMoved && page && !isVisiting && !pendingJump) startJump({ intent: 'restore' });
   }
 
   return {
     store,
     getOpenedBook,
-    postMessage,
     startJump,
-    leavePage,
+    reloadPage,
+    attachWebView: pageHost.attachWebView,
+    postMessage: pageHost.postMessage,
 
-    attachWebView(handle: ReaderWebViewHandle | null): void {
-      webView = handle;
-    },
-
-    /** Loads the first chapter while the WebView starts, and follows storage. Returns the cleanup. */
+    /**
+     * Follows storage while the Reader has the focus; a Reader beneath another screen catches up
+     * when it returns. The first call loads the chapter while the WebView starts. Returns the cleanup.
+     */
     connect(): () => void {
-      pageHost.loadContent(getDestination(initialJump).chapterIndex).catch(reportFailure);
+      if (isJumpPending) reloadPage();
+      else followStoredPosition();
+      pageHost.refreshHighlights();
       const unsubscribers = [
         annotations.store.subscribe(pageHost.refreshHighlights),
-        // Deferred, so that this controller's own write has updated `knownPosition`.
-        positions.store.subscribe(() => queueMicrotask(followStoredPosition)),
+        positions.store.subscribe(followStoredPosition),
       ];
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      return () => {
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
+        leavePage();
+      };
     },
 
     /** The end of the text that the reader has reached. A visit does not move it. */
@@ -191,9 +205,9 @@ export function createReaderController(
     /** Ends a visit by making its page the reading position. */
     stayOnPage(): void {
       const { page } = store.getState();
-      if (!page) return;
+      if (!page || isJumpPending) return;
       completeJump(page, 'move');
-      rememberPosition();
+      updateReadLimit(page);
     },
 
     handleMessage(message: PageMessage): void {

@@ -18,6 +18,7 @@ import type { TocEntry } from '@/epub/types';
 
 import { locateChapterStart, locateOffset, type Destination } from '../navigation/destination';
 import type { ReaderController } from '../navigation/readerController';
+import { listContentsRows, type ContentsRow } from './contentsRows';
 import { RowSkeletons } from './RowSkeletons';
 
 const INDENT_WIDTH = 18;
@@ -47,8 +48,6 @@ export function ContentsSheet({
   } = useQuery({
     queryKey: ['tableOfContents', bookId],
     queryFn: async () => (await controller.getOpenedBook()).loadTableOfContents(),
-    networkMode: 'always',
-    retry: false,
     gcTime: 0,
   });
   const currentChapterIndex = controller.store.getState().page?.content.index;
@@ -67,29 +66,15 @@ export function ContentsSheet({
   }
 
   function renderEntries(tocEntries: TocEntry[]) {
-    // A part heading and its first chapter share a chapter; the later, deeper entry is the chapter.
-    const rowIndexes = new Map(
-      tocEntries.flatMap((entry, index) =>
-        entry.href === null ? [[entry.chapterIndex, index] as const] : [],
-      ),
-    );
-    const currentRowIndex = rowIndexes.get(currentChapterIndex ?? -1);
+    const rows = listContentsRows(tocEntries, chapters, currentChapterIndex);
+    const currentRowIndex = rows.findIndex((row) => row.isCurrent);
     return (
       <FlashList
-        data={tocEntries}
-        initialScrollIndex={Math.max(0, (currentRowIndex ?? 0) - CONTEXT_ROW_COUNT)}
+        data={rows}
+        initialScrollIndex={Math.max(0, currentRowIndex - CONTEXT_ROW_COUNT)}
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 12 }}
-        renderItem={({ item: entry, index }) => (
-          <ContentsRow
-            entry={entry}
-            isHeading={(tocEntries[index + 1]?.depth ?? 0) > entry.depth}
-            isCurrent={index === currentRowIndex}
-            isRead={
-              rowIndexes.get(entry.chapterIndex) === index &&
-              chapters[entry.chapterIndex]?.isRead === true
-            }
-            onPress={() => selectEntry(entry)}
-          />
+        renderItem={({ item: row }) => (
+          <EntryButton row={row} onPress={() => selectEntry(row.entry)} />
         )}
       />
     );
@@ -108,15 +93,8 @@ export function ContentsSheet({
   );
 }
 
-interface ContentsRowProps {
-  entry: TocEntry;
-  isHeading: boolean;
-  isCurrent: boolean;
-  isRead: boolean;
-  onPress(): void;
-}
-
-function ContentsRow({ entry, isHeading, isCurrent, isRead, onPress }: ContentsRowProps) {
+function EntryButton({ row, onPress }: { row: ContentsRow; onPress(): void }) {
+  const { entry, isHeading, isCurrent, isRead } = row;
   const palette = usePalette();
   return (
     <Pressable

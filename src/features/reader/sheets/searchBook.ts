@@ -1,5 +1,6 @@
 import type { Chapter } from '@contracts/chapter';
 
+import { TimeSlicer } from '@/epub/TimeSlicer';
 import type { OpenedBook, SearchMatch, TextLocation } from '@/epub/types';
 
 export const MAX_MATCH_COUNT = 200;
@@ -36,10 +37,12 @@ function isWithinLimit({ index, kind, isRead }: SearchedChapter, limit: TextLoca
 /** Searches in reading order, and stops at `MAX_MATCH_COUNT`. */
 export async function searchBook(openedBook: OpenedBook, options: SearchOptions): Promise<void> {
   const { query, chapters, limit, signal, onMatches } = options;
+  const slicer = new TimeSlicer();
   let matches: SearchMatch[] = [];
 
   for (const { index } of chapters.filter((chapter) => !limit || isWithinLimit(chapter, limit))) {
     const chapterMatches = await openedBook.searchChapter(index, query);
+    await slicer.yieldIfNeeded();
     if (signal.aborted) return;
     const allowedMatches =
       index === limit?.chapterIndex

@@ -6,6 +6,7 @@ export const PAGE_COUNT = 20;
 export function createSimulatedPage(emitMessage) {
   const texts = new Map();
   const hostMessages = [];
+  let heldMessages = null;
   const position = { chapterIndex: null, pageIndex: 0 };
 
   const getPageStart = (pageIndex) =>
@@ -35,6 +36,13 @@ export function createSimulatedPage(emitMessage) {
     else emitMessage({ type: 'edgeReached', direction });
   }
 
+  function handleMessage(message) {
+    if (message.type === 'addChapter')
+      texts.set(message.chapterIndex, DomUtils.textContent(parseDocument(message.html)));
+    if (message.type === 'goTo') goTo(message);
+    if (message.type === 'turnPage') turnPage(message.direction);
+  }
+
   return {
     position,
     hostMessages,
@@ -51,10 +59,17 @@ export function createSimulatedPage(emitMessage) {
     postMessage(json) {
       const message = JSON.parse(json);
       hostMessages.push(message);
-      if (message.type === 'addChapter')
-        texts.set(message.chapterIndex, DomUtils.textContent(parseDocument(message.html)));
-      if (message.type === 'goTo') goTo(message);
-      if (message.type === 'turnPage') turnPage(message.direction);
+      if (heldMessages) heldMessages.push(message);
+      else handleMessage(message);
+    },
+    /** Delays the host's messages, as a busy WebView does, until `releaseMessages`. */
+    holdMessages() {
+      heldMessages = [];
+    },
+    releaseMessages() {
+      const messages = heldMessages;
+      heldMessages = null;
+      messages.forEach(handleMessage);
     },
   };
 }
