@@ -43,6 +43,7 @@ export function Chip({
         {label !== '' && (
           <Text
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
             className={mergeClasses(
               'max-w-48 shrink text-sm',
               isSelected ? 'font-semibold text-on-accent' : 'font-medium',

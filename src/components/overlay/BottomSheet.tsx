@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -68,17 +68,10 @@ function SheetPanel({
 
   const flexGrow = layout === 'fill' ? 1 : 0;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home indicator, so the sheet's bottom inset is not needed above it.
-      keyboardVerticalOffset={-insets.bottom}
+    <View
       pointerEvents="box-none"
-      style={{
-        flex: 1,
-        justifyContent: 'flex-end',
-        alignItems: 'center',
-        paddingTop: insets.top + 16,
-      }}
+      className="flex-1 items-center justify-end"
+      style={{ paddingTop: insets.top + 16 }}
     >
       <Animated.View
         style={[{ width: '100%', maxWidth: MAX_WIDTH, flexShrink: 1, flexGrow }, slideStyle]}
@@ -120,6 +113,6 @@ function SheetPanel({
           )}
         </View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }

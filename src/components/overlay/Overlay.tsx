@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useId, type PropsWithChildren } from 'react';
 import { BackHandler, Pressable, StyleSheet } from 'react-native';
 
 import { ThemeScope, useThemeName } from '../theme/ThemeScope';
@@ -18,6 +18,7 @@ export function Overlay({
   children,
 }: PropsWithChildren<OverlayProps>) {
   const theme = useThemeName();
+  const id = useId();
   useHiddenBackground();
 
   const handleBackPress = useEffectEvent(() => {
@@ -31,7 +32,8 @@ export function Overlay({
 
   return (
     <Portal>
-      <ThemeScope theme={theme}>
+      {/* The host lists its overlays without keys, which would pass one's state to the next. */}
+      <ThemeScope key={id} theme={theme}>
         <Pressable
           aria-hidden
           onPress={() => onDismiss()}

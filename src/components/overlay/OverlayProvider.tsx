@@ -8,7 +8,8 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -28,13 +29,26 @@ export function useHiddenBackground(): void {
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [overlayCount, setOverlayCount] = useState(0);
+  const insets = useSafeAreaInsets();
   return (
     <OverlayCountContext value={setOverlayCount}>
       <PortalProvider shouldAddRootHost={false}>
         <View className="flex-1" collapsable={false} aria-hidden={overlayCount > 0}>
           {children}
         </View>
-        <PortalHost name="root" />
+        {/* Always mounted, because it does not see a keyboard that opened before it did. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={overlayCount > 0}
+          // The keyboard covers the home indicator, so a sheet's bottom inset is not needed above it.
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}
+        >
+          <View pointerEvents="box-none" className="flex-1">
+            <PortalHost name="root" />
+          </View>
+        </KeyboardAvoidingView>
       </PortalProvider>
     </OverlayCountContext>
   );
