@@ -14,6 +14,7 @@ import {
   createJsonFile,
   FORMAT_VERSION,
   INDEX_FILE_NAME,
+  type StoredAnchors,
   TOC_FILE_NAME,
 } from './storedBook';
 import { TimeSlicer } from './TimeSlicer';
@@ -62,6 +63,9 @@ export async function parseEpub(
     slicer,
   );
 
+  const anchors: StoredAnchors = documents.map((document) =>
+    [...document.anchors].map(([id, { sourceOffset }]) => [id, sourceOffset]),
+  );
   const declaredProgression = publication.pageProgression;
   files.push(
     { name: ARCHIVE_FILE_NAME, bytes },
@@ -76,10 +80,7 @@ export async function parseEpub(
       documents: storedDocuments,
     }),
     createJsonFile(TOC_FILE_NAME, outline.tocEntries),
-    createJsonFile(
-      ANCHORS_FILE_NAME,
-      documents.map(({ anchors }) => [...anchors].map(([id, anchor]) => [id, anchor.sourceOffset])),
-    ),
+    createJsonFile(ANCHORS_FILE_NAME, anchors),
   );
   if (cover) files.push(cover);
   onProgress?.(1);
