@@ -46,7 +46,13 @@ async function signInNewUser() {
   return { storage, service, user: await service.getUser() };
 }
 
-afterEach(() => jest.restoreAllMocks());
+/** Fake timers also hold Firebase's request timeout, which would keep the process alive. */
+function stubFetchAfterTokenExpiry(fetchImplementation) {
+  jest.useFakeTimers({ now: Date.now() + 48 * HOUR_MS });
+  jest.spyOn(globalThis, 'fetch').mockImplementation(fetchImplementation);
+}
+
+afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 test("signs in with the provider's credential", async () => {
   const { user } = await signInNewUser();
@@ -72,8 +78,7 @@ test('issues an ID token for the restored session after a restart', async () => 
 
 test('keeps the session when the app starts offline with an expired token', async () => {
   const { storage, user } = await signInNewUser();
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 48 * HOUR_MS);
-  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  stubFetchAfterTokenExpiry(() => Promise.reject(new TypeError('Network request failed')));
 
   const service = await startService(storage);
   await service.waitForFirebase();
@@ -83,16 +88,11 @@ test('keeps the session when the app starts offline with an expired token', asyn
 
 test('reports the last user while the connection is stalled', async () => {
   const { storage, user } = await signInNewUser();
-  let dropConnection;
-  const stalledResponse = new Promise((_resolve, reject) => (dropConnection = reject));
-  jest.spyOn(globalThis, 'fetch').mockReturnValue(stalledResponse);
+  stubFetchAfterTokenExpiry(() => new Promise(() => {}));
 
   const service = await startService(storage);
 
   expect(await service.getUser()).toEqual(user);
-  // Ends Firebase's request, whose timeout would keep the process alive.
-  dropConnection(new TypeError('Network request failed'));
-  await service.waitForFirebase();
 });
 
 test('stays signed out after sign-out and a restart', async () => {
