@@ -4,8 +4,6 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import type { BundledFontFace } from '../src/webview/page/fonts';
-
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const PAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/webview/page');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/webview/generated/readerPage.json');
@@ -27,34 +25,47 @@ function bundleFile(fileName: string): string {
   return outputFiles.map((file) => file.text).join('');
 }
 
-function readFontFaces(packageName: string): BundledFontFace[] {
+/** A template is inert, so a face costs no time to decode until text needs it. */
+function renderFontTemplates(font: string, packageName: string): string[] {
   const packageDirectory = path.join(ROOT_DIRECTORY, 'node_modules/@fontsource', packageName);
   const css = FONT_STYLESHEETS.map((name) =>
     readFileSync(path.join(packageDirectory, name), 'utf8'),
   ).join('');
-  return [...css.matchAll(FONT_FACE_PATTERN)].map(
-    ([, fileName = '', weight, style, unicodeRange]) => ({
-      base64: readFileSync(path.join(packageDirectory, 'files', fileName), 'base64'),
-      descriptors: { weight, style, unicodeRange },
-    }),
-  );
+  return [...css.matchAll(FONT_FACE_PATTERN)].map(([, fileName = '', weight, style, range]) => {
+    const base64 = readFileSync(path.join(packageDirectory, 'files', fileName), 'base64');
+    const descriptors = `data-style="${style}" data-weight="${weight}" data-unicode-range="${range?.replaceAll(' ', '')}"`;
+    return `<template data-font="${font}" ${descriptors}>${base64}</template>`;
+  });
 }
 
 const script = bundleFile('main.ts');
-const readerPage = {
-  script,
-  scriptHash: createHash('sha256').update(script).digest('base64'),
-  css: bundleFile('styles/page.css'),
-  fontFacesJson: Object.fromEntries(
-    Object.entries(FONT_PACKAGES).map(([font, packageName]) => [
-      font,
-      JSON.stringify(readFontFaces(packageName)),
-    ]),
-  ),
-};
+const contentSecurityPolicy = [
+  "default-src 'none'",
+  `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+  "style-src 'unsafe-inline'",
+  'img-src data:',
+  "base-uri 'none'",
+  "form-action 'none'",
+].join('; ');
+const fontTemplates = Object.entries(FONT_PACKAGES).flatMap(([font, packageName]) =>
+  renderFontTemplates(font, packageName),
+);
+
+// The fonts follow the script, so they are parsed while the host answers `ready`.
+const html = `<!doctype html>
+<html lang="en-GB">
+<head>
+<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, user-scalable=no">
+<meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
+<style>${bundleFile('styles/page.css')}</style>
+</head>
+<body><script>${script}</script>${fontTemplates.join('')}</body>
+</html>`;
 
 // The rename is atomic, so a running Metro or Jest never reads a partial file.
 const temporaryPath = `${OUTPUT_PATH}.${process.pid}`;
 mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-writeFileSync(temporaryPath, JSON.stringify(readerPage));
+writeFileSync(temporaryPath, JSON.stringify({ html }));
 renameSync(temporaryPath, OUTPUT_PATH);

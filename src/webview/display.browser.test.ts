@@ -4,9 +4,9 @@ import {
   describeBook,
   removeWhitespace,
 } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const FILLER = createParagraphs(4);
 const BLACK_TEXT_BOOK = {
   ...describeBook(

@@ -1,7 +1,7 @@
 import { createParagraphs, describeBook, removeWhitespace } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const BOOK = describeBook(createParagraphs(12));
 const PASSAGE = 'harbour log records a falling glass, a westerly';
 

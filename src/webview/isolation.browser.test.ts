@@ -4,9 +4,9 @@ import { createServer } from 'node:http';
 import { buildXhtml } from '@/epub/testing/buildEpub';
 
 import { createParagraphs, describeBook } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const FILLER = createParagraphs(4);
 
 let server;

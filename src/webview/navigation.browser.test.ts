@@ -1,7 +1,7 @@
 import { createParagraphs, describeBook } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const BOOK = describeBook(
   createParagraphs(20),
   createParagraphs(20, 101),
@@ -44,6 +44,20 @@ describe('taps and keys', () => {
     await reader.tap({ x: 195 });
     expect(await reader.getMessages('centerTapped')).toHaveLength(1);
     expect(await reader.getPosition()).toMatchObject({ pageIndex: 0 });
+  });
+
+  test('turns a page for each of two quick taps, selecting nothing', async () => {
+    const reader = await openBook(describeBook(createParagraphs(40)));
+    await reader.page.touchscreen.tap(330, 300);
+    await reader.tap({ x: 330 });
+    expect(await reader.getPosition()).toMatchObject({ pageIndex: 2 });
+    expect(await reader.page.evaluate(() => getSelection().toString())).toBe('');
+  });
+
+  test('turns on a mouse click at the edge', async () => {
+    const reader = await openBook(BOOK, { isMobile: false });
+    await reader.page.mouse.click(RIGHT_EDGE.x, 300);
+    expect(await reader.getPosition()).toMatchObject({ pageIndex: 1 });
   });
 
   test('turns with the arrow keys', async () => {

@@ -4,9 +4,9 @@ import {
   describeBook,
   removeWhitespace,
 } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const LONG_BOOK = describeBook(createParagraphs(40));
 const ILLUSTRATED_BOOK = {
   ...describeBook(`<img src="plate.svg" alt="A plate"/>${createParagraphs(40)}`),

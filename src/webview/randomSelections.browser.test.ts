@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { createParagraphs } from './testing/sampleContent';
-import { useReader } from './testing/useReader';
+import { setUpReader } from './testing/setUpReader';
 
-const openBook = useReader();
+const openBook = setUpReader();
 const SELECTION_COUNT_PER_CHAPTER = 250;
 const SEED = 20_260_311;
 

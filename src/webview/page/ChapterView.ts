@@ -2,7 +2,7 @@ import type { Highlight, HostMessageOf } from '../messages';
 import { createScopedStyleSheet } from './bookStyles';
 import { ColumnGrid } from './ColumnGrid';
 import { ContentIndex } from './ContentIndex';
-import { createContent, joinCjkSourceLines } from './createContent';
+import { createContent, hasOnlyPlates, joinCjkSourceLines } from './createContent';
 import { createElement } from './dom';
 import { fitWideContent } from './fitContent';
 import { MarkLayer } from './MarkLayer';
@@ -47,6 +47,7 @@ export class ChapterView {
     this.grid = new ColumnGrid(this.track, flow);
     this.element = createElement('section', 'hitherto-chapter', this.track);
     this.element.dataset.flow = flow;
+    this.element.toggleAttribute('data-has-only-plates', hasOnlyPlates(this.content));
     this.element.inert = true;
     this.element.hidden = true;
     viewport.append(this.element);

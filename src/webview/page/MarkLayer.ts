@@ -68,7 +68,10 @@ export class MarkLayer {
     this.emphasis = { range, element };
     this.element.append(element);
     const fade = element.animate({ opacity: [0.45, 0.45, 0] }, EMPHASIS_DURATION_MS);
-    fade.onfinish = () => element.remove();
+    fade.onfinish = () => {
+      element.remove();
+      if (this.emphasis?.element === element) this.emphasis = null;
+    };
   }
 
   /** Prefers the shortest highlight, which a longer one could otherwise cover completely. */

@@ -3,7 +3,7 @@ import type { Appearance } from '@contracts/user';
 import type { Highlight, HostMessage, HostMessageOf } from '../messages';
 import { applyAppearance, applyPageSize } from './appearance';
 import { ChapterView } from './ChapterView';
-import { loadFaces, registerFont } from './fonts';
+import { loadFaces } from './fonts';
 import { requestImages, setImageSource } from './images';
 import { Paginator } from './Paginator';
 
@@ -16,6 +16,7 @@ export class Reader {
   private readonly highlights = new Map<number, Highlight[]>();
   private readonly questions = new Map<number, string | null>();
   private appearance: Appearance | null = null;
+  private pageSize = { width: window.innerWidth, height: window.innerHeight };
   private shownView: ChapterView | null = null;
   private neighbourTimer = 0;
   private layoutFrame = 0;
@@ -41,7 +42,7 @@ export class Reader {
         return this.paginator.turnPage(message.direction);
       case 'setImage':
         return this.views.forEach((view) =>
-          setImageSource(view, message, () => this.scheduleLayout([view])),
+          setImageSource(view, message, () => this.scheduleLayout(view)),
         );
       case 'setHighlights':
         this.highlights.set(message.chapterIndex, message.highlights);
@@ -53,60 +54,70 @@ export class Reader {
     }
   }
 
-  updateLayout(): void {
-    // A WebView that is hidden or not yet measured has no size, and so no pages.
-    if (!this.appearance || window.innerWidth === 0 || window.innerHeight === 0) return;
+  /** Reading the window's size forces a layout on Android, so only a resize reads it. */
+  handleResize(): void {
+    // A WebView that is hidden has no size, and keeps its last layout.
+    if (window.innerWidth === 0 || window.innerHeight === 0) return;
+    this.pageSize = { width: window.innerWidth, height: window.innerHeight };
+    this.updateLayout();
+  }
+
+  private updateLayout(): void {
     for (const view of this.views.values()) view.invalidateLayout();
-    applyPageSize(this.appearance.fontSize);
+    if (this.appearance) applyPageSize(this.pageSize, this.appearance.fontSize);
     this.paginator.restoreAnchor();
   }
 
   /** Batches the changes of one frame, such as several images, into one layout. */
-  private scheduleLayout(views: Iterable<ChapterView>): void {
-    const changedViews = [...views];
-    for (const view of changedViews) view.invalidateLayout();
-    this.scheduleNeighbours();
-    if (!this.shownView || !changedViews.includes(this.shownView)) return;
+  private scheduleLayout(view: ChapterView): void {
+    view.invalidateLayout();
+    if (view !== this.shownView) return this.scheduleNeighbours();
     cancelAnimationFrame(this.layoutFrame);
     this.layoutFrame = requestAnimationFrame(() => this.paginator.restoreAnchor());
   }
 
   private async setAppearance(message: HostMessageOf<'setAppearance'>): Promise<void> {
-    const { font } = message.appearance;
-    if (font !== this.appearance?.font) {
-      registerFont(font, () => this.scheduleLayout(this.views.values()));
-      if (this.shownView) await loadFaces(font, this.shownView.content);
-    }
+    const isNewFont = message.appearance.font !== this.appearance?.font;
     this.appearance = message.appearance;
+    if (isNewFont) for (const view of this.views.values()) await this.loadFacesOf(view);
     applyAppearance(message);
     this.updateLayout();
   }
 
-  private addChapter(chapter: HostMessageOf<'addChapter'>): void {
+  private async addChapter(chapter: HostMessageOf<'addChapter'>): Promise<void> {
     const { chapterIndex } = chapter;
     if (this.views.has(chapterIndex)) return;
     const view = new ChapterView(this.viewport, chapter);
     view.setHighlights(this.highlights.get(chapterIndex) ?? []);
     view.setQuestion(this.questions.get(chapterIndex) ?? null);
+    await this.loadFacesOf(view);
     this.views.set(chapterIndex, view);
     this.scheduleNeighbours();
   }
 
-  private async goToTarget({ chapterIndex, target }: HostMessageOf<'goTo'>): Promise<void> {
+  private goToTarget({ chapterIndex, target }: HostMessageOf<'goTo'>): void {
     const view = this.views.get(chapterIndex);
     if (!view) throw new Error(`goTo requires an addChapter for chapterIndex ${chapterIndex}.`);
-    if (this.appearance) await loadFaces(this.appearance.font, view.content);
     const isRange = typeof target === 'object';
     this.paginator.jumpTo(view, isRange ? target.start : target);
     if (isRange) view.marks.emphasiseRange(target);
   }
 
-  private setQuestion({ chapterIndex, question }: HostMessageOf<'setQuestion'>): void {
+  private async setQuestion({
+    chapterIndex,
+    question,
+  }: HostMessageOf<'setQuestion'>): Promise<void> {
     if ((this.questions.get(chapterIndex) ?? null) === question) return;
     this.questions.set(chapterIndex, question);
     const view = this.views.get(chapterIndex);
-    view?.setQuestion(question);
-    if (view) this.scheduleLayout([view]);
+    if (!view) return;
+    view.setQuestion(question);
+    await this.loadFacesOf(view);
+    this.scheduleLayout(view);
+  }
+
+  private async loadFacesOf(view: ChapterView): Promise<void> {
+    if (this.appearance) await loadFaces(this.appearance.font, view.element);
   }
 
   private removeDistantChapters(currentView: ChapterView): void {

@@ -1,4 +1,4 @@
-import type { HostMessageOf } from '../messages';
+import type { HostMessageOf, Rect } from '../messages';
 import { getFontFamily } from './fonts';
 
 function setRootProperties(properties: Record<string, string>): void {
@@ -26,13 +26,15 @@ const SIDE_MARGIN_RATIO = 0.072;
 const MAX_MEASURE_EM = 34;
 
 /** Uses whole pixels: engines round fractional column widths, and the error adds up page by page. */
-export function applyPageSize(fontSize: number): void {
-  const width = window.innerWidth;
+export function applyPageSize(
+  { width, height }: Pick<Rect, 'width' | 'height'>,
+  fontSize: number,
+): void {
   const phoneMargin = Math.min(SIDE_MARGIN, width * SIDE_MARGIN_RATIO);
   const sideMargin = Math.max(phoneMargin, (width - MAX_MEASURE_EM * fontSize) / 2);
   setRootProperties({
     'page-width': `${width}px`,
-    'page-height': `${window.innerHeight}px`,
+    'page-height': `${height}px`,
     'side-margin': `${Math.round(sideMargin)}px`,
   });
 }

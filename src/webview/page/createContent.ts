@@ -5,26 +5,32 @@ import { createElement } from './dom';
 const MIN_VERSE_LINE_COUNT = 3;
 const MAX_VERSE_LINE_LENGTH = 90;
 
+function isVerse(lines: string[]): boolean {
+  return (
+    lines.length >= MIN_VERSE_LINE_COUNT &&
+    lines.every((line) => line.trim().length <= MAX_VERSE_LINE_LENGTH)
+  );
+}
+
 /** Verse is often a plain paragraph with line breaks. The style sheet indents its wrapped lines. */
 function markVerse(content: HTMLElement): void {
   const blocks = new Set([...content.querySelectorAll('br')].map((br) => br.closest('p, div')));
   for (const block of blocks) {
     if (!block || block.querySelector('p, div')) continue;
-    const lineCount = block.querySelectorAll('br').length + 1;
-    const meanLineLength = block.textContent.length / lineCount;
-    const isVerse = lineCount >= MIN_VERSE_LINE_COUNT && meanLineLength <= MAX_VERSE_LINE_LENGTH;
-    block.toggleAttribute('data-verse', isVerse);
+    const lines = block.innerHTML.split(/<br[^>]*>/).map((line) => line.replace(/<[^>]*>/g, ''));
+    block.toggleAttribute('data-verse', isVerse(lines));
   }
 }
 
 /** Verse can also be a run of short `div` elements, one for each line. */
 function markVerseLines(content: HTMLElement): void {
-  const isLine = (element: Element) =>
-    element.matches('div') && element.textContent.length <= MAX_VERSE_LINE_LENGTH;
-  for (const block of content.querySelectorAll('div')) {
-    if (block.childElementCount >= MIN_VERSE_LINE_COUNT && [...block.children].every(isLine)) {
-      block.setAttribute('data-verse-lines', '');
-    }
+  for (const block of content.querySelectorAll('div:has(> div + div)')) {
+    const lines = [...block.children];
+    const isDivRun = lines.every((line) => line.matches('div'));
+    block.toggleAttribute(
+      'data-verse-lines',
+      isDivRun && isVerse(lines.map((line) => line.textContent)),
+    );
   }
 }
 
@@ -34,6 +40,10 @@ function markPlates(content: HTMLElement): void {
     const isPlate = spineItem.querySelectorAll('img').length === 1 && !spineItem.textContent.trim();
     spineItem.toggleAttribute('data-plate', isPlate);
   }
+}
+
+export function hasOnlyPlates(content: HTMLElement): boolean {
+  return [...content.children].every((spineItem) => spineItem.hasAttribute('data-plate'));
 }
 
 export function createContent(chapter: HostMessageOf<'addChapter'>): HTMLElement {

@@ -1,49 +1,63 @@
 import type { ReaderFont } from '@contracts/user';
 
-export interface BundledFontFace {
-  base64: string;
-  descriptors: FontFaceDescriptors;
-}
-
 const SYSTEM_FALLBACKS: Record<ReaderFont, string> = {
   literata: 'serif',
   inter: 'sans-serif',
   atkinson: 'sans-serif',
 };
-
-const registeredFonts = new Set<ReaderFont>();
+/** The browser draws a weight above this with the bold face. */
+const MAX_REGULAR_WEIGHT = 500;
 
 export function getFontFamily(font: ReaderFont): string {
   return `reader-${font}, ${SYSTEM_FALLBACKS[font]}`;
 }
 
-/** The browser decodes a face only when text needs it, and `onFaceLoaded` is called then. */
-export function registerFont(font: ReaderFont, onFaceLoaded: () => void): void {
-  if (registeredFonts.has(font)) return;
-  registeredFonts.add(font);
-
-  const json = document.getElementById(`font-${font}`)?.textContent ?? '[]';
-  for (const { base64, descriptors } of JSON.parse(json) as BundledFontFace[]) {
-    const source = `url(data:font/woff2;base64,${base64})`;
-    const face = new FontFace(`reader-${font}`, source, descriptors);
-    document.fonts.add(face);
-    // WebKit does not dispatch `loadingdone` on `document.fonts`.
-    face.loaded.then(onFaceLoaded, console.error);
+/** Groups the text of `root` by the face that draws it, as `style weight`. */
+function groupTextByFace(root: HTMLElement): Map<string, string> {
+  const texts = new Map<string, string>();
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node?.parentElement; node = walker.nextNode()) {
+    if (!node.nodeValue?.trim()) continue;
+    const { fontStyle, fontWeight } = getComputedStyle(node.parentElement);
+    const style = fontStyle === 'normal' ? 'normal' : 'italic';
+    const key = `${style} ${Number(fontWeight) > MAX_REGULAR_WEIGHT ? 700 : 400}`;
+    // The space selects the Latin subset, whose metrics set the baseline of every script.
+    texts.set(key, (texts.get(key) ?? ' ') + node.nodeValue);
   }
+  return texts;
 }
 
-/** Decodes the faces that `content` uses, so that its first layout is also its final one. */
-export async function loadFaces(font: ReaderFont, content: HTMLElement): Promise<void> {
-  const textsByStyle = new Map<string, string>();
-  const walker = document.createTreeWalker(content, NodeFilter.SHOW_TEXT);
-  for (let node = walker.nextNode(); node?.parentElement; node = walker.nextNode()) {
-    const { fontStyle, fontWeight } = getComputedStyle(node.parentElement);
-    const style = `${fontStyle} ${fontWeight}`;
-    textsByStyle.set(style, (textsByStyle.get(style) ?? '') + node.nodeValue);
+/** Some packages put the space in every subset, where it says nothing about the text's script. */
+function coversText(unicodeRange: string, text: string): boolean {
+  const characterClass = unicodeRange
+    .replace(/U\+(?:20|A0),/g, '')
+    .replace(/(?:U\+)?([\dA-F]+),?/g, '\\u{$1}');
+  return new RegExp(`[${characterClass}]`, 'u').test(text);
+}
+
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const binaryText = atob(base64);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binaryText.charCodeAt(index);
+  return bytes;
+}
+
+/**
+ * Decodes the bundled faces of `font` that the text of `root` needs, and no others. Layout waits
+ * for this, so text never reflows because a font arrived.
+ */
+export async function loadFaces(font: ReaderFont, root: HTMLElement): Promise<void> {
+  const texts = groupTextByFace(root);
+  const faces: FontFace[] = [];
+  for (const block of document.querySelectorAll<HTMLTemplateElement>(
+    `template[data-font=${font}]`,
+  )) {
+    const { style, weight, unicodeRange = '' } = block.dataset;
+    const text = texts.get(`${style} ${weight}`);
+    if (!text || !coversText(unicodeRange, text)) continue;
+    const bytes = decodeBase64(block.content.textContent);
+    faces.push(new FontFace(`reader-${font}`, bytes, { style, weight, unicodeRange }));
+    block.remove();
   }
-  await Promise.allSettled(
-    [...textsByStyle].map(([style, text]) =>
-      document.fonts.load(`${style} 1em reader-${font}`, text),
-    ),
-  );
+  for (const face of await Promise.all(faces.map((face) => face.loaded))) document.fonts.add(face);
 }

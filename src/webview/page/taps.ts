@@ -18,9 +18,14 @@ function findLink(view: ChapterView, target: Element, point: Point): HTMLElement
   return target.closest<HTMLElement>('[data-href]') ?? [...noteReferences].find(isNearPoint);
 }
 
-function handleTap(paginator: Paginator, target: Element, point: Point): void {
+export function isOnButton({ target }: Event): boolean {
+  return target instanceof Element && target.closest('button') !== null;
+}
+
+export function handleTap(paginator: Paginator, { target, clientX, clientY }: MouseEvent): void {
   const view = paginator.currentView;
-  if (!view) return;
+  if (!view || !(target instanceof Element)) return;
+  const point = { x: clientX, y: clientY };
 
   const link = findLink(view, target, point);
   if (link?.dataset.href) {
@@ -37,7 +42,8 @@ function handleTap(paginator: Paginator, target: Element, point: Point): void {
   paginator.turnPage(paginator.getTurnDirection(distanceToCenter));
 }
 
-export function listenToTaps(viewport: HTMLElement, paginator: Paginator): void {
+/** Clicks come from a mouse, a screen reader, and a finger that dismisses a selection. */
+export function listenToClicks(viewport: HTMLElement, paginator: Paginator): void {
   let hadSelection = false;
 
   viewport.addEventListener('pointerdown', () => {
@@ -45,7 +51,7 @@ export function listenToTaps(viewport: HTMLElement, paginator: Paginator): void 
     postToHost({ type: 'touched' });
   });
 
-  // Quick taps on the margin turn pages, and must not count as a double click that selects a word.
+  // Quick clicks at an edge turn pages, and must not count as a double click that selects a word.
   viewport.addEventListener('mousedown', (event) => {
     const edgeDistance = Math.min(event.clientX, window.innerWidth - event.clientX);
     if (event.detail > 1 && edgeDistance < window.innerWidth * EDGE_RATIO) event.preventDefault();
@@ -54,12 +60,12 @@ export function listenToTaps(viewport: HTMLElement, paginator: Paginator): void 
   viewport.addEventListener('click', (event) => {
     // Android allows a navigation that the host is slow to deny, so none may start.
     event.preventDefault();
-    if (!(event.target instanceof Element) || event.target.closest('button')) return;
+    if (isOnButton(event)) return;
     if (hasSelection() || hadSelection) {
       if (hadSelection && event.detail === 1) document.getSelection()?.removeAllRanges();
       hadSelection = false;
       return;
     }
-    handleTap(paginator, event.target, { x: event.clientX, y: event.clientY });
+    handleTap(paginator, event);
   });
 }

@@ -1,7 +1,5 @@
 :root {
   --block-margin: 8px;
-  --text-width: calc(var(--page-width) - 2 * var(--side-margin));
-  --text-height: calc(var(--page-height) - 2 * var(--block-margin));
 
   background: var(--background);
   color: var(--text);
@@ -42,7 +40,14 @@ body {
 }
 
 .hitherto-chapter {
+  --text-width: calc(var(--page-width) - 2 * var(--side-margin));
+  --text-height: calc(var(--page-height) - 2 * var(--block-margin));
+
   overflow: hidden;
+}
+
+.hitherto-chapter[data-has-only-plates] {
+  --side-margin: 0px;
 }
 
 /* Unlike `hidden`, `clip` cannot be scrolled by dragging a selection handle to the edge. */

@@ -41,29 +41,25 @@
   text-indent: 1.5em hanging each-line !important;
 }
 
-/* A page of a comic or a fixed-layout book fills the screen, margins included. */
+/* A page of a comic or a fixed-layout book is scaled to the text area, and centred in it. */
 .hitherto-content [data-plate] {
   position: relative;
-  block-size: var(--text-height);
+  height: var(--text-height);
   contain: size;
   break-inside: avoid;
+}
+
+[data-flow='down'] .hitherto-content [data-plate] {
+  block-size: var(--text-width) !important;
 }
 
 .hitherto-content [data-plate] img {
   --ratio: var(--aspect-ratio, 0.66);
 
   position: absolute;
-  top: 50%;
-  left: 50%;
-  width: min(var(--page-width), var(--text-height) * var(--ratio)) !important;
-  max-width: none !important;
-  height: auto !important;
+  inset: 0;
+  width: min(var(--text-width), var(--text-height) * var(--ratio)) !important;
+  height: min(var(--text-height), var(--text-width) / var(--ratio)) !important;
   max-height: none !important;
-  margin: 0 !important;
-  aspect-ratio: var(--ratio);
-  transform: translate(-50%, -50%);
-}
-
-[data-flow='down'] .hitherto-content [data-plate] {
-  block-size: var(--text-width);
+  margin: auto !important;
 }

@@ -8,6 +8,10 @@
   user-select: none;
 }
 
+[data-has-only-plates] .hitherto-question {
+  padding-inline: 28px;
+}
+
 [data-flow='down'] .hitherto-question {
   width: min(var(--text-width), 320px);
   padding-top: calc(var(--text-height) * 0.3);

@@ -130,6 +130,10 @@
   font-size: 0.72em;
 }
 
+.hitherto-content rt {
+  line-height: 1;
+}
+
 .hitherto-content [data-href] {
   color: var(--accent);
 }

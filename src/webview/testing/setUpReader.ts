@@ -7,7 +7,7 @@ import { buildEpub } from '@/epub/testing/buildEpub';
 import { openReader } from './openReader';
 
 /** Registers Jest hooks for Chromium, and returns a function that opens a described EPUB in it. */
-export function useReader() {
+export function setUpReader() {
   let browser;
   beforeAll(async () => {
     browser = await launchChromium();

@@ -1,7 +1,8 @@
 import type { Paginator } from './Paginator';
 import { hasSelection } from './selection';
+import { handleTap, isOnButton } from './taps';
 
-const DRAG_THRESHOLD = 8;
+const DRAG_THRESHOLD = 10;
 /** A finger that rests this long before it moves is starting a selection. */
 const LONG_PRESS_MS = 450;
 const TURN_DISTANCE_RATIO = 0.25;
@@ -11,23 +12,28 @@ const VELOCITY_WINDOW_MS = 100;
 
 interface Gesture {
   start: PointerEvent;
-  recentMoves: PointerEvent[];
+  moves: PointerEvent[];
   isDragging: boolean;
 }
 
-function shouldTurnPage({ start, recentMoves }: Gesture, release: PointerEvent): boolean {
+function isLongPress({ start }: Gesture, event: PointerEvent): boolean {
+  return event.timeStamp - start.timeStamp > LONG_PRESS_MS;
+}
+
+function shouldTurnPage({ start, moves }: Gesture, release: PointerEvent): boolean {
   const distance = release.clientX - start.clientX;
   const earlier =
-    recentMoves.find((move) => release.timeStamp - move.timeStamp <= VELOCITY_WINDOW_MS) ?? release;
+    moves.find((move) => release.timeStamp - move.timeStamp <= VELOCITY_WINDOW_MS) ?? release;
   const elapsedMs = Math.max(release.timeStamp - earlier.timeStamp, 1);
   const velocity = (release.clientX - earlier.clientX) / elapsedMs;
   if (Math.abs(velocity) > FLICK_VELOCITY) return Math.sign(velocity) === Math.sign(distance);
   return Math.abs(distance) > window.innerWidth * TURN_DISTANCE_RATIO;
 }
 
-/** Moves the page with one finger. A mouse selects text instead, as it does elsewhere. */
-export function listenToSwipes(viewport: HTMLElement, paginator: Paginator): void {
+/** Tells taps and swipes apart from the long press that selects text. */
+export function listenToTouches(viewport: HTMLElement, paginator: Paginator): void {
   let gesture: Gesture | null = null;
+  let isTouchHandled = false;
 
   function cancelGesture() {
     gesture = null;
@@ -37,7 +43,7 @@ export function listenToSwipes(viewport: HTMLElement, paginator: Paginator): voi
   viewport.addEventListener('pointerdown', (event) => {
     cancelGesture();
     if (!event.isPrimary || event.pointerType === 'mouse' || hasSelection()) return;
-    gesture = { start: event, recentMoves: [event], isDragging: false };
+    gesture = { start: event, moves: [event], isDragging: false };
   });
 
   viewport.addEventListener('pointermove', (event) => {
@@ -45,17 +51,21 @@ export function listenToSwipes(viewport: HTMLElement, paginator: Paginator): voi
     if (hasSelection()) return cancelGesture();
     const distance = event.clientX - gesture.start.clientX;
     if (!gesture.isDragging) {
-      if (Math.abs(distance) < DRAG_THRESHOLD) return;
-      const isVertical = Math.abs(event.clientY - gesture.start.clientY) > 2 * Math.abs(distance);
-      const isLongPress = event.timeStamp - gesture.start.timeStamp > LONG_PRESS_MS;
-      if (isVertical || isLongPress) return cancelGesture();
+      const verticalDistance = Math.abs(event.clientY - gesture.start.clientY);
+      if (Math.hypot(distance, verticalDistance) < DRAG_THRESHOLD) return;
+      const isVertical = verticalDistance > 2 * Math.abs(distance);
+      if (isVertical || isLongPress(gesture, event)) return cancelGesture();
       gesture.isDragging = true;
     }
-    gesture.recentMoves = [...gesture.recentMoves.slice(-15), event];
+    gesture.moves.push(event);
     paginator.dragPage(distance);
   });
 
   viewport.addEventListener('pointerup', (event) => {
+    const isTap =
+      gesture?.isDragging === false && !isLongPress(gesture, event) && !isOnButton(event);
+    isTouchHandled = isTap || gesture?.isDragging === true;
+    if (isTap) handleTap(paginator, event);
     if (gesture?.isDragging && shouldTurnPage(gesture, event)) {
       paginator.turnPage(paginator.getTurnDirection(event.clientX - gesture.start.clientX));
     }
@@ -64,10 +74,9 @@ export function listenToSwipes(viewport: HTMLElement, paginator: Paginator): voi
 
   viewport.addEventListener('pointercancel', cancelGesture);
 
-  // Cancelling `touchend` stops the click that an engine sends after a very short drag.
-  let wasDragging = false;
-  viewport.addEventListener('pointerup', () => (wasDragging = !!gesture?.isDragging), true);
+  // This prevents the click, and keeps iOS from selecting a word when two taps follow quickly.
   viewport.addEventListener('touchend', (event) => {
-    if (wasDragging && event.cancelable) event.preventDefault();
+    if (isTouchHandled && event.cancelable) event.preventDefault();
+    isTouchHandled = false;
   });
 }
