@@ -1,8 +1,8 @@
 import { createAppearanceMessage } from '@/features/reader/createAppearanceMessage';
-import { createPageHost } from '@/features/reader/navigation/pageHost';
 
 import { buildReaderHtml } from '../buildReaderHtml';
 import { pageMessageSchema } from '../messages';
+import { createRecordingHost } from './createRecordingHost';
 import { installProbe } from './pageProbe';
 
 const PHONE_VIEWPORT = { width: 390, height: 700 };
@@ -21,12 +21,7 @@ export async function openReader(browser, book, options = {}) {
   await page.setContent(buildReaderHtml());
   const session = await page.context().newCDPSession(page);
 
-  const hostMessages = [];
-  const host = createPageHost({
-    getOpenedBook: async () => book,
-    getAnnotations: () => [],
-    postMessage: (message) => hostMessages.push(message),
-  });
+  const host = createRecordingHost(book);
 
   const reader = {
     book,
@@ -62,13 +57,13 @@ export async function openReader(browser, book, options = {}) {
 
     async addChapter(index) {
       const chapter = await host.sendChapter(index);
-      await reader.send(...hostMessages.splice(0));
+      await reader.send(...host.takeMessages());
       return chapter;
     },
 
     async sendImages(imagePaths = reader.chapter.imagePaths) {
       await host.sendImages(imagePaths);
-      await reader.send(...hostMessages.splice(0));
+      await reader.send(...host.takeMessages());
     },
 
     setHighlights(...highlights) {

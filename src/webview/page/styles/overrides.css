@@ -8,6 +8,11 @@
   max-inline-size: 100% !important;
 }
 
+/* Side margins in em grow with a heading's size, and leave it no room on a phone. */
+.hitherto-content :is(h1, h2, h3) {
+  margin-inline: auto !important;
+}
+
 .hitherto-content pre,
 .hitherto-content pre code {
   white-space: pre-wrap !important;
@@ -62,4 +67,9 @@
   height: min(var(--text-height), var(--text-width) / var(--ratio)) !important;
   max-height: none !important;
   margin: auto !important;
+}
+
+/* A print page's marker has no number left, and would draw only its border. */
+.hitherto-content [data-epub-type~='pagebreak']:empty {
+  display: none !important;
 }
