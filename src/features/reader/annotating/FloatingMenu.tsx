@@ -4,17 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeScope } from '@/components/theme/ThemeScope';
 import type { Rect } from '@/webview/messages';
 
-/** Leaves room for the system's selection handles, which Android draws below the text. */
-const GAP_ABOVE = 14;
-const GAP_BELOW = 28;
-
-/** Below `anchor` if the menu fits there, else above it, else at the middle of the container. */
-export function computeMenuTop(anchor: Rect, menuHeight: number, containerHeight: number): number {
-  const topBelow = anchor.y + anchor.height + GAP_BELOW;
-  if (topBelow + menuHeight <= containerHeight) return topBelow;
-  const topAbove = anchor.y - GAP_ABOVE - menuHeight;
-  return topAbove >= 0 ? topAbove : (containerHeight - menuHeight) / 2;
-}
+import { computeMenuTop } from './computeMenuTop';
 
 /** A dark menu beside `anchor`, in every reader theme. Its parent is the WebView's container. */
 export function FloatingMenu({ anchor, children }: PropsWithChildren<{ anchor: Rect }>) {

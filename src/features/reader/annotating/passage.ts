@@ -20,10 +20,14 @@ export function createPassage(
   };
 }
 
-/** The passage that a reflection is attached to: the last paragraph, or the end of a very long one. */
+/**
+ * The passage that a reflection is attached to: the last paragraph, or the end of a very long one.
+ * In a chapter without text, the title stands for it.
+ */
 export function findLastPassage(chapters: Chapter[], content: ChapterContent): Passage {
   const paragraph = content.findLastParagraph() ?? { start: 0, end: content.text.length };
   const passage = createPassage(chapters, content, paragraph);
+  if (passage.text === '') return { ...passage, text: passage.chapterTitle };
   if (passage.text.length <= MAX_ANNOTATION_TEXT_LENGTH) return passage;
   const cutOffset = paragraph.end - MAX_ANNOTATION_TEXT_LENGTH / 2;
   const wordOffset = content.text.slice(cutOffset, paragraph.end).indexOf(' ') + 1;
