@@ -4,6 +4,12 @@ rules_version = '2';
 // as synced records, AI results, usage counters, `role` and `plan`, is written only by the server.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // An empty document named by the SHA-256 of a deleted uid. A device that is signed out reads it
+    // to learn that it must erase its copy. Listing is denied, so a reader must know the uid.
+    match /deletedUsers/{userIdHash} {
+      allow get;
+    }
+
     match /users/{userId} {
       function isOwner() {
         // An ID token outlives its deleted account by up to an hour.

@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { computeHash } from '@/services/computeHash';
+import { createDeletedUserCheck } from '@/services/createDeletedUserCheck';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { AuthService, Services } from '@/services/services';
 import { systemClock } from '@/services/systemClock';
@@ -7,6 +9,7 @@ import { systemClock } from '@/services/systemClock';
 import { addSampleLibrary } from './auth/addSampleLibrary';
 import { createEmulatorAuth } from './auth/createEmulatorAuth';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { PROJECT_ID } from './emulators/projectId';
 import { addFailureModes } from './fakes/addFailureModes';
 import { SERVER_ADDRESSES } from './serverAddresses';
 
@@ -22,6 +25,11 @@ export async function createDevServices() {
     ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices(auth)),
     auth,
     clock: systemClock,
+    isUserDeleted: createDeletedUserCheck({
+      firestoreOrigin: SERVER_ADDRESSES.firestoreOrigin,
+      projectId: PROJECT_ID,
+      computeHash,
+    }),
     functionsBaseUrl: SERVER_ADDRESSES.functionsBaseUrl,
     catalogueBaseUrl: SERVER_ADDRESSES.catalogueBaseUrl,
     aiProviderName: process.env.EXPO_PUBLIC_AI_PROVIDER_NAME ?? 'the AI provider',

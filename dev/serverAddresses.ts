@@ -20,6 +20,7 @@ const origin = `http://${getServerHost()}`;
 // `startMetro` sets the port variables.
 export const SERVER_ADDRESSES = {
   authEmulatorUrl: `${origin}:${process.env.EXPO_PUBLIC_AUTH_PORT}`,
+  firestoreOrigin: `${origin}:${process.env.EXPO_PUBLIC_FIRESTORE_PORT}`,
   functionsBaseUrl: `${origin}:${process.env.EXPO_PUBLIC_FUNCTIONS_PORT}/${PROJECT_ID}/us-central1`,
   catalogueBaseUrl: `${origin}:${process.env.EXPO_PUBLIC_CATALOGUE_PORT}`,
 };

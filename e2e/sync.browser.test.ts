@@ -74,3 +74,17 @@ test('acceptance check 12: Delete my data signs out, and signing back in shows a
 
   expect(await phone.page.getByText(/Your library is empty/).isVisible()).toBe(true);
 });
+
+test('a second device that is launched after Delete my data erases its copy', async () => {
+  const { phone, tablet } = await openTwoDevices();
+  await tapButton(tablet, 'Delete my data');
+  await tapButton(tablet, 'Delete everything');
+  await tablet.page.getByRole('button', { name: 'Continue with Google' }).waitFor();
+
+  await phone.reload();
+
+  await phone.page.getByRole('button', { name: 'Continue with Google' }).waitFor();
+  await phone.page.waitForFunction(() => hitherto.services.bookStore.getKeys().length === 0);
+  const keys = await phone.page.evaluate(() => hitherto.services.keyValueStore.getAllKeys());
+  expect(keys).toEqual([]);
+});

@@ -2,6 +2,7 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren } from 'react';
 
 import { AuthUserProvider } from '@/features/auth/AuthUserProvider';
+import { watchDeletedAccounts } from '@/features/sync/localAccounts';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/ServicesContext';
 
@@ -19,6 +20,8 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
       }),
     [services, queryClient],
   );
+
+  useEffect(() => watchDeletedAccounts(services), [services]);
 
   return (
     <ServicesContext value={services}>

@@ -18,6 +18,7 @@ export function createFakeServices(user?: AuthUser | null) {
     sharing: createFakeSharing(),
     network: createFakeNetwork(),
     clock: createFakeClock(),
+    isUserDeleted: async () => false,
     aiProviderName: 'Example AI',
   };
 }

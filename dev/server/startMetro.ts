@@ -35,6 +35,7 @@ function spawnExpo({ host, ports, aiProviderName, logPath }: MetroOptions) {
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_AUTH_PORT: String(ports.auth),
+        EXPO_PUBLIC_FIRESTORE_PORT: String(ports.firestore),
         EXPO_PUBLIC_FUNCTIONS_PORT: String(ports.functions),
         EXPO_PUBLIC_CATALOGUE_PORT: String(ports.catalogue),
         EXPO_PUBLIC_AI_PROVIDER_NAME: aiProviderName,

@@ -15,5 +15,7 @@ export const summariseChapter = createEndpoint(
 export const storySoFar = createEndpoint('storySoFar', generateStorySoFar, llmFunctionOptions);
 export const insights = createEndpoint('insights', generateInsights, llmFunctionOptions);
 export const syncRecords = createEndpoint('syncRecords', synchronizeRecords);
-export const deleteMyData = createEndpoint('deleteMyData', deleteUserData);
+// Firestore throttles a bulk delete to 500 documents a second at first, so the purge of a large
+// account has to continue after the app's own timeout.
+export const deleteMyData = createEndpoint('deleteMyData', deleteUserData, { timeoutSeconds: 540 });
 export const personality = createEndpoint('personality', computePersonality, llmFunctionOptions);

@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 import { createAuthService } from './auth/createAuthService';
 import { requestGoogleIdToken } from './auth/requestGoogleIdToken';
 import { secureStorage } from './auth/secureStorage';
+import { computeHash } from './computeHash';
 import type { Config } from './config';
+import { createDeletedUserCheck } from './createDeletedUserCheck';
 import { createDeviceServices } from './device/createDeviceServices';
 import type { Services } from './services';
 
@@ -26,6 +28,11 @@ export function createProductionServices(config: Config): Services {
 
   return {
     ...createDeviceServices(auth),
+    isUserDeleted: createDeletedUserCheck({
+      firestoreOrigin: 'https://firestore.googleapis.com',
+      projectId: config.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+      computeHash,
+    }),
     functionsBaseUrl: config.EXPO_PUBLIC_FUNCTIONS_BASE_URL,
     catalogueBaseUrl: config.EXPO_PUBLIC_CATALOGUE_BASE_URL,
     aiProviderName: config.EXPO_PUBLIC_AI_PROVIDER_NAME,

@@ -105,6 +105,8 @@ export interface Services {
   sharing: SharingService;
   network: NetworkService;
   clock: Clock;
+  /** Whether `userId` has used Delete my data. Needs no session. Rejects when the request fails. */
+  isUserDeleted(userId: string): Promise<boolean>;
   functionsBaseUrl: string;
   catalogueBaseUrl: string;
   /** The organisation that receives chapter text, as the AI permission sheet names it. */

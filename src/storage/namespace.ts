@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@/services/services';
 
 import { getSegmentKey, isContinuationKey, splitIntoSegments } from './segmentedValues';
 
+const KEY_PREFIX = 'hitherto/';
 const FORMAT_VERSION = 1;
 /**
  * iOS AsyncStorage keeps every value of up to 1,024 characters in one manifest, which it rewrites
@@ -18,7 +19,7 @@ export interface Namespace {
 }
 
 function getUserPrefix(userId: string): string {
-  return `hitherto/${encodeURIComponent(userId)}/`;
+  return `${KEY_PREFIX}${encodeURIComponent(userId)}/`;
 }
 
 export async function openNamespace(store: KeyValueStore, userId: string): Promise<Namespace> {
@@ -82,6 +83,14 @@ export async function openNamespace(store: KeyValueStore, userId: string): Promi
       }
     },
   };
+}
+
+/** Every user who has keys on this device. */
+export async function listStoredUserIds(store: KeyValueStore): Promise<string[]> {
+  const encodedIds = (await store.getAllKeys())
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length, key.indexOf('/', KEY_PREFIX.length)));
+  return [...new Set(encodedIds)].map(decodeURIComponent);
 }
 
 /** Removes the keys of every format version. */

@@ -5,19 +5,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '../http/ApiError';
 import { database } from './database';
 
-/** Longer than the life of an ID token. A TTL policy on `expiresAt` removes the marker. */
-const MARKER_LIFETIME_MS = 24 * 60 * 60 * 1000;
-
-/** The marker outlives the purge, so it holds a hash instead of `userId`. */
+/**
+ * The marker is permanent, because it tells the user's other devices to erase their copy whenever
+ * they next connect. It is therefore empty, and named by a hash instead of `userId`.
+ */
 function getDeletedUserReference(userId: string) {
   return database.collection('deletedUsers').doc(createHash('sha256').update(userId).digest('hex'));
 }
 
 /** After this resolves, no `runUserTransaction` of `userId` commits. */
 export async function markUserDeleted(userId: string): Promise<void> {
-  await getDeletedUserReference(userId).set({
-    expiresAt: new Date(Date.now() + MARKER_LIFETIME_MS),
-  });
+  await getDeletedUserReference(userId).set({});
 }
 
 /** Every write under `users/{userId}` uses this, so a request in flight cannot outlive a purge. */

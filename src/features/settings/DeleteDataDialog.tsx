@@ -42,7 +42,7 @@ export function DeleteDataDialog({ onClose }: { onClose(): void }) {
       <Dialog
         icon={WifiOff}
         title="You’re offline"
-        message="Deleting your data needs a connection, so that it's removed from the server too. Nothing has been removed."
+        message="Deleting your data needs a connection, so that it’s removed from the server too. Nothing has been removed."
         onDismiss={onClose}
       />
     );

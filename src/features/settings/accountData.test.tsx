@@ -125,9 +125,11 @@ describe('storage', () => {
 
   test('offers a retry when it cannot be read', async () => {
     const app = await renderSettings();
-    jest.spyOn(app.services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('Locked'));
+    const getAllKeys = jest.spyOn(app.services.keyValueStore, 'getAllKeys');
+    getAllKeys.mockRejectedValue(new Error('Locked'));
     await app.restart('/');
     expect(screen.getByText('Couldn’t open your library')).toBeOnTheScreen();
+    getAllKeys.mockRestore();
 
     await pressControl('button', 'Try again');
 

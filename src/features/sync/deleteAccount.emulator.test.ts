@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 
+import { createDeletedUserCheck } from '@/services/createDeletedUserCheck';
 import { openTestAccount } from '@/storage/testing/openTestAccount';
 import { addTestBook, createAnnotationFields } from '@/storage/testing/testRecords';
 
@@ -10,6 +11,7 @@ import { adminApp, database, getUserReference } from '../../../functions/src/fir
 import { markUserDeleted } from '../../../functions/src/firestore/userTransaction';
 import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecords';
 import { deleteAccount } from './deleteAccount';
+import { eraseDeletedAccounts } from './localAccounts';
 import { synchronize } from './synchronize';
 import { createUserWithDevices, requestSummary, runDuringNextRequest } from './testing/testDevices';
 
@@ -120,4 +122,32 @@ it('stores nothing locally from a response that arrives after the purge', async 
   await Promise.allSettled([synchronize(tablet)]);
 
   expect(tablet.services.keyValueStore.entries.size).toBe(0);
+});
+
+describe('a device that is signed out', () => {
+  async function checkAccounts({ services, storage }) {
+    await storage.writeQueue.close();
+    const isUserDeleted = createDeletedUserCheck({
+      firestoreOrigin: `http://${process.env.FIRESTORE_EMULATOR_HOST}`,
+      projectId: process.env.GCLOUD_PROJECT,
+      computeHash: services.files.computeHash,
+    });
+    await eraseDeletedAccounts({ ...services, isUserDeleted }, undefined);
+    return [...services.keyValueStore.entries.keys(), ...services.bookStore.getKeys()];
+  }
+
+  it('erases the records and files of an account that another device deleted', async () => {
+    const { phone, tablet } = await createUserWithData();
+    await deleteAccount(tablet);
+
+    expect(await checkAccounts(phone)).toEqual([]);
+  });
+
+  it('keeps the records and files of an account that exists', async () => {
+    const { phone, book } = await createUserWithData();
+
+    expect(await checkAccounts(phone)).toEqual(
+      expect.arrayContaining([expect.stringContaining('/books/'), `${book.fileKey}/cover.png`]),
+    );
+  });
 });

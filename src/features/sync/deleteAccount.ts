@@ -1,7 +1,7 @@
-import { enqueueFileTask } from '@/features/import/fileCleanup';
 import { FunctionError } from '@/services/functionsClient';
 import type { Account } from '@/storage/account';
-import { deleteNamespace } from '@/storage/namespace';
+
+import { eraseLocalAccount } from './localAccounts';
 
 export function isAccountDeletedError(error: unknown): boolean {
   return error instanceof FunctionError && error.code === 'accountDeleted';
@@ -18,8 +18,6 @@ export async function deleteAccount(account: Account): Promise<void> {
     if (!isAccountDeletedError(error)) throw error;
   });
   await storage.writeQueue.close();
-  await deleteNamespace(services.keyValueStore, user.id);
-  // Queued, so that an import in progress cannot write files afterwards.
-  await enqueueFileTask(() => services.bookStore.deleteAll(user.id));
+  await eraseLocalAccount(services, user.id);
   await services.auth.signOut();
 }
