@@ -1,10 +1,12 @@
 import { BOOK_COLLECTION_NAMES } from '@contracts/collections';
 import { createFakeClock } from '@dev/fakes/createFakeClock';
 
+import { removeOrphanFiles } from '@/features/import/fileCleanup';
 import { hasBookFile } from '@/storage/bookFiles';
 import { countFinishedBooks, removeBookRecords } from '@/storage/books';
 import { loadChapters, updateChapters } from '@/storage/chapters';
 import { IS_SYNC_ENABLED } from '@/storage/deviceSettings';
+import { restartAccount } from '@/storage/testing/openTestAccount';
 import {
   addTestBook,
   createAnnotationFields,
@@ -99,6 +101,21 @@ describe('deleting a book', () => {
     expect(tablet.storage.annotations.getAll()).toEqual([]);
     expect(tablet.services.bookStore.getKeys()).toEqual([]);
     expect(hasBookFile(tablet, book.id)).toBe(false);
+  });
+
+  it('removes its files from another device at the next launch when the first delete fails', async () => {
+    const { phone, tablet, book } = await createDevicesWithFinishedBook();
+    const { bookStore } = tablet.services;
+    await bookStore.put(`${book.fileKey}/cover.png`, new Uint8Array(1));
+    await addTestBook(tablet);
+    await removeBookRecords(phone, book.id);
+    jest.spyOn(bookStore, 'delete').mockRejectedValueOnce(new Error('File in use'));
+    await synchronizeInOrder(phone, tablet);
+    expect(bookStore.getKeys()).toHaveLength(1);
+
+    await removeOrphanFiles(await restartAccount(tablet));
+
+    expect(bookStore.getKeys()).toEqual([]);
   });
 
   it('keeps sessions and the count of books finished on another device', async () => {

@@ -15,11 +15,11 @@ import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecor
 import { synchronize } from './synchronize';
 import { createRandom } from './testing/createRandom';
 import { readState } from './testing/runSimulation';
+import { SIMULATION_SEEDS } from './testing/simulationSeeds';
 
 const FILE_HASHES = ['first', 'second', 'third', 'fourth'];
 const CLOCK_OFFSETS_MS = [0, -600_000, 600_000];
 const STEP_COUNT = 150;
-const SEEDS = (process.env.SIMULATION_SEED ?? '1').split(',').map(Number);
 
 const LOST_RESPONSE = new Error('Response lost');
 
@@ -38,7 +38,7 @@ function changeBook(device, random) {
   ])();
 }
 
-it.each(SEEDS)(
+it.each(SIMULATION_SEEDS)(
   'devices that delete and import the same files converge (seed %i)',
   async (seed) => {
     const random = createRandom(seed);

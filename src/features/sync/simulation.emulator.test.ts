@@ -1,10 +1,10 @@
 import { runSimulation } from './testing/runSimulation';
+import { SIMULATION_SEEDS } from './testing/simulationSeeds';
 
-describe('3 devices that make 1,000 random edits', () => {
+describe.each(SIMULATION_SEEDS)('3 devices that make 1,000 random edits (seed %i)', (seed) => {
   let simulation;
 
   beforeAll(async () => {
-    const seed = Number(process.env.SIMULATION_SEED ?? 20260311);
     simulation = await runSimulation({ seed, editCount: 1_000 });
   }, 300_000);
 

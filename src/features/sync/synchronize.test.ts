@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_SYNC_BATCH_LENGTH } from '@contracts/sync';
 
+import { removeBookRecords } from '@/storage/books';
 import { SYNC_CURSOR } from '@/storage/deviceSettings';
 import { addLargeLibrary } from '@/storage/testing/addLargeLibrary';
 import { openTestAccount, restartAccount } from '@/storage/testing/openTestAccount';
@@ -13,6 +14,7 @@ import {
 
 import { synchronize } from './synchronize';
 import { acceptUploads } from './testing/acceptUploads';
+import { MAX_BOOK_DELETIONS_PER_BATCH } from './uploads';
 
 const highlight = { ...createAnnotationFields(randomUUID()), updatedAt: 1, deleted: false };
 
@@ -55,6 +57,19 @@ it('splits large records across requests', async () => {
   const lengths = account.callFunction.mock.calls.map((call) => JSON.stringify(call).length);
   expect(lengths.length).toBeGreaterThan(2);
   expect(Math.max(...lengths)).toBeLessThan(1.2 * MAX_SYNC_BATCH_LENGTH);
+});
+
+it('splits many book deletions across requests', async () => {
+  const account = await openAccountWithServer();
+  const books = await addLargeLibrary(account, MAX_BOOK_DELETIONS_PER_BATCH + 1);
+  for (const book of books) await removeBookRecords(account, book.id);
+
+  await synchronize(account);
+
+  const deletionCounts = account.callFunction.mock.calls.map(
+    ([, { uploads }]) => uploads.filter(({ collection }) => collection === 'bookDeletions').length,
+  );
+  expect(deletionCounts).toEqual([MAX_BOOK_DELETIONS_PER_BATCH, 1]);
 });
 
 it('stores the valid downloads of a page that holds an invalid one', async () => {

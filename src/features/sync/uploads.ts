@@ -3,6 +3,9 @@ import { MAX_SYNC_BATCH_LENGTH, MAX_SYNC_BATCH_RECORD_COUNT, type Upload } from 
 
 import type { Storage } from '@/storage/storage';
 
+/** The server runs several transactions for each one, and a request must end before its timeout. */
+export const MAX_BOOK_DELETIONS_PER_BATCH = 10;
+
 export interface PendingUpload extends Upload {
   record: AnyRecord;
 }
@@ -24,7 +27,9 @@ export async function collectUploads(
   let length = 0;
 
   for (const collection of collections) {
-    const minCount = MAX_SYNC_BATCH_RECORD_COUNT - uploads.length + rejectedRecords.size;
+    const maxCount =
+      collection === 'bookDeletions' ? MAX_BOOK_DELETIONS_PER_BATCH : MAX_SYNC_BATCH_RECORD_COUNT;
+    const minCount = maxCount - uploads.length + rejectedRecords.size;
     for (const record of await storage[collection].replica.loadUnsyncedRecords(minCount)) {
       if (rejectedRecords.has(record) || !isCurrentVersion(storage, { collection, record }))
         continue;
@@ -32,9 +37,7 @@ export async function collectUploads(
       const bookAddedAt = bookId ? storage.books.get(bookId)?.addedAt : undefined;
       uploads.push({ collection, record, bookAddedAt });
       length += JSON.stringify(record).length;
-      if (uploads.length === MAX_SYNC_BATCH_RECORD_COUNT || length > MAX_SYNC_BATCH_LENGTH) {
-        return uploads;
-      }
+      if (uploads.length >= maxCount || length > MAX_SYNC_BATCH_LENGTH) return uploads;
     }
   }
   return uploads;
