@@ -58,6 +58,10 @@ it('stands when travelling west makes the last qualifying date tomorrow', () => 
   expect(getStreak(readOnMarchDays([11, 12]), '2026-03-11').current).toBe(2);
 });
 
+it('ignores a day that a wrong clock dated in the future', () => {
+  expect(getStreak(readOnMarchDays([10, 11, 30]), '2026-03-11').current).toBe(2);
+});
+
 it.each([
   [
     'starts',

@@ -10,7 +10,8 @@ export interface Streak {
 /** `today` is a day number. */
 export function computeStreak(days: ReadingDays, today: number): Streak {
   const qualifyingDays = [...days]
-    .filter(([, { isGoalMet }]) => isGoalMet)
+    // After travelling west, tomorrow can qualify. A later day comes from a wrong clock.
+    .filter(([dayNumber, { isGoalMet }]) => isGoalMet && dayNumber <= today + 1)
     .map(([dayNumber]) => dayNumber)
     .sort((first, second) => first - second);
 
@@ -24,7 +25,6 @@ export function computeStreak(days: ReadingDays, today: number): Streak {
   }
 
   if (lastDay === null) return { current: 0, longest: 0, lastQualifyingDate: null };
-  // After travelling west, `lastDay` can be later than `today`.
   const isLapsed = today - lastDay > 1;
   return {
     current: isLapsed ? 0 : runLength,
