@@ -1,4 +1,6 @@
+import { countRemainingWords } from '@/features/books/progress';
 import { openStoredBook } from '@/features/books/storedBook';
+import { loadChapters } from '@/storage/chapters';
 import { openTestAccount } from '@/storage/testing/openTestAccount';
 
 import { startCatalogueServer } from '../catalogue/startCatalogueServer';
@@ -18,6 +20,14 @@ beforeAll(async () => {
 test('seeds one book of each status', () => {
   const statuses = account.storage.books.getAll().map(({ status }) => status);
   expect(statuses.sort()).toEqual(['finished', 'reading', 'unread']);
+});
+
+test('records as many words read in the finished sample as it has', async () => {
+  const book = account.storage.books.getAll().find(({ status }) => status === 'finished');
+  const sessions = account.storage.sessions.getForBook(book.id);
+  const readWordCount = sessions.reduce((sum, { wordCount }) => sum + wordCount, 0);
+  const bookWordCount = countRemainingWords(await loadChapters(account, book.id), undefined);
+  expect(readWordCount / bookWordCount).toBeCloseTo(1, 1);
 });
 
 test('gives every annotation a cfiRange that covers its text', async () => {
