@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Chapter } from '@contracts/chapter';
@@ -15,7 +15,10 @@ import { countFoldedRows } from './listStart';
 import { LockedChapterRow } from './LockedChapterRow';
 import { ReadChapterRow } from './ReadChapterRow';
 
-/** The header is an item, so that the list keeps its visible rows still when the header's height changes. */
+/** Unfolding shows the chapters just before the reader's position, not the start of the book. */
+const UNFOLDED_VISIBLE_ROW_COUNT = 4;
+
+/** The header is an item, so that visible rows keep still when its height changes. */
 type Item = 'header' | Chapter;
 
 interface SummaryListProps {
@@ -48,12 +51,9 @@ export function SummaryList(props: SummaryListProps) {
     [bodyChapters, foldedRowCount],
   );
 
-  // Unfolding shows the chapters just before the reader's position, not the start of the book.
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    if (isUnfolded)
-      void listRef.current?.scrollToIndex({ index: initialFoldedRowCount, viewPosition: 0.7 });
-  }, [isUnfolded, initialFoldedRowCount]);
+  const topRowIndex = isUnfolded
+    ? initialFoldedRowCount - UNFOLDED_VISIBLE_ROW_COUNT
+    : initialRowIndex;
 
   const isLocked = ({ index, isRead }: Chapter) => !isRead || index === heldBackIndex;
 
@@ -112,12 +112,13 @@ export function SummaryList(props: SummaryListProps) {
   return (
     <>
       <FlashList
-        ref={listRef}
+        // Remounts on unfolding, because `scrollToIndex` misses its target across unmeasured rows.
+        key={foldedRowCount}
         data={items}
         renderItem={({ item }) => (item === 'header' ? renderHeader() : renderChapter(item))}
         keyExtractor={(item) => (item === 'header' ? item : item.id)}
         getItemType={getItemType}
-        initialScrollIndex={initialRowIndex < 0 ? undefined : initialRowIndex + 1}
+        initialScrollIndex={topRowIndex < 0 ? undefined : topRowIndex + 1}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
       />
       {actionsChapter && (
