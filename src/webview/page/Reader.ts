@@ -1,7 +1,8 @@
 import type { Appearance } from '@contracts/user';
 
 import type { Highlight, HostMessage, HostMessageOf } from '../messages';
-import { applyAppearance, applyPageSize } from './appearance';
+import { applyAppearance, applyPageSize, type PageSize } from './appearance';
+import { postToHost } from './bridge';
 import { ChapterView } from './ChapterView';
 import { loadFaces } from './fonts';
 import { requestImages, setImageSource } from './images';
@@ -16,7 +17,7 @@ export class Reader {
   private readonly highlights = new Map<number, Highlight[]>();
   private readonly questions = new Map<number, string | null>();
   private appearance: Appearance | null = null;
-  private pageSize = { width: window.innerWidth, height: window.innerHeight };
+  private pageSize: PageSize | null = null;
   private shownView: ChapterView | null = null;
   private neighbourTimer = 0;
   private layoutFrame = 0;
@@ -54,17 +55,19 @@ export class Reader {
     }
   }
 
-  /** Reading the window's size forces a layout on Android, so only a resize reads it. */
-  handleResize(): void {
-    // A WebView that is hidden has no size, and keeps its last layout.
-    if (window.innerWidth === 0 || window.innerHeight === 0) return;
-    this.pageSize = { width: window.innerWidth, height: window.innerHeight };
+  /** Posts `ready` at the first size. A WebView that is hidden or not yet measured has none. */
+  updatePageSize(): void {
+    const { clientWidth: width, clientHeight: height } = this.viewport;
+    const isUnchanged = width === this.pageSize?.width && height === this.pageSize.height;
+    if (width === 0 || height === 0 || isUnchanged) return;
+    if (!this.pageSize) postToHost({ type: 'ready' });
+    this.pageSize = { width, height };
     this.updateLayout();
   }
 
   private updateLayout(): void {
     for (const view of this.views.values()) view.invalidateLayout();
-    if (this.appearance) applyPageSize(this.pageSize, this.appearance.fontSize);
+    if (this.pageSize && this.appearance) applyPageSize(this.pageSize, this.appearance.fontSize);
     this.paginator.restoreAnchor();
   }
 

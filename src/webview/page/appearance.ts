@@ -21,15 +21,14 @@ export function applyAppearance({ appearance, colors }: HostMessageOf<'setAppear
   });
 }
 
+export type PageSize = Pick<Rect, 'width' | 'height'>;
+
 const SIDE_MARGIN = 28;
 const SIDE_MARGIN_RATIO = 0.072;
 const MAX_MEASURE_EM = 34;
 
 /** Uses whole pixels: engines round fractional column widths, and the error adds up page by page. */
-export function applyPageSize(
-  { width, height }: Pick<Rect, 'width' | 'height'>,
-  fontSize: number,
-): void {
+export function applyPageSize({ width, height }: PageSize, fontSize: number): void {
   const phoneMargin = Math.min(SIDE_MARGIN, width * SIDE_MARGIN_RATIO);
   const sideMargin = Math.max(phoneMargin, (width - MAX_MEASURE_EM * fontSize) / 2);
   setRootProperties({

@@ -1,5 +1,5 @@
 import { createScreenReaderControls, followScreenReader, listenToKeys } from './accessibility';
-import { listenToHost, postToHost } from './bridge';
+import { listenToHost } from './bridge';
 import { createElement } from './dom';
 import { Reader } from './Reader';
 import { listenToSelection } from './selection';
@@ -16,13 +16,9 @@ listenToClicks(viewport, paginator);
 listenToKeys(paginator);
 listenToSelection(paginator);
 followScreenReader(viewport, paginator);
-window.addEventListener('resize', () => reader.handleResize());
 
 listenToHost((message) => reader.handleMessage(message));
 
-/** A WebView can load before the host has given it a size, and then has no pages. */
-function reportReady(): void {
-  if (window.innerWidth > 0 && window.innerHeight > 0) postToHost({ type: 'ready' });
-  else window.addEventListener('resize', reportReady, { once: true });
-}
-reportReady();
+// Chromium can give a frame its first size without a `resize` event, which an observer still sees.
+new ResizeObserver(() => reader.updatePageSize()).observe(viewport);
+reader.updatePageSize();
