@@ -35,7 +35,8 @@ export function SliderField({ label, value, valueText, range, step, onChange }: 
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.track}
         thumbTintColor={thumbColor}
-        style={{ height: 44 }}
+        // This styles a wrapper. Only in a row does Android's thin slider stretch to its height.
+        style={{ height: 44, flexDirection: 'row' }}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -8,10 +7,9 @@ import type { ReaderController } from '../navigation/readerController';
 /** Takes the footer's position and height during a visit to a link, search result or annotation. */
 export function ReturnBar({ controller }: { controller: ReaderController }) {
   return (
-    <View className="h-11 flex-row items-center justify-center gap-2 px-3">
+    <View className="h-11 flex-row items-center justify-center gap-2 px-2">
       <Chip
         label="Back to my place"
-        icon={Undo2}
         isSelected
         onPress={() => controller.startJump({ intent: 'restore' })}
       />
