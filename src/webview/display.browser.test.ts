@@ -127,6 +127,15 @@ describe('pagination', () => {
     expect(characterCounts).not.toContain(0);
   });
 
+  test('keeps a drop cap on the page of the word that it starts', async () => {
+    const lines = '<p>A line.</p>'.repeat(18);
+    const dropCap = '<span style="float: left; font-size: 300%">Q</span>';
+    const paragraph = `<p>${dropCap}uayside ${'cranes stood idle '.repeat(20)}</p>`;
+    const reader = await openBook(describeBook(lines + paragraph));
+    await reader.turnPage();
+    expect(await reader.getVisibleText()).toMatch(/^Quayside/);
+  });
+
   test('scales a large image to fit one page', async () => {
     const entries = { 'OEBPS/plate.svg': createSvgImage(1500, 4000) };
     const reader = await openBook({

@@ -4,6 +4,7 @@ import { ColumnGrid } from './ColumnGrid';
 import { ContentIndex } from './ContentIndex';
 import { createContent, hasOnlyPlates, joinCjkSourceLines } from './createContent';
 import { createElement } from './dom';
+import { keepDropCapsWithText } from './dropCaps';
 import { fitWideContent } from './fitContent';
 import { MarkLayer } from './MarkLayer';
 import { PageMap } from './PageMap';
@@ -61,6 +62,7 @@ export class ChapterView {
     if (!this.pageMap) {
       this.element.hidden = false;
       fitWideContent(this.content, this.isVertical);
+      if (!this.isVertical) keepDropCapsWithText(this.content);
       const { items, text } = this.index;
       const end = text.length;
       const footerItems = [...this.footer.children].map((node) => ({
