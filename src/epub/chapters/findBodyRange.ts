@@ -2,7 +2,14 @@ import type { ChapterKind } from '@contracts/chapter';
 
 import type { SpineItem } from '../publication/readPackage';
 import { type BookText, MAJORITY_SHARE, MIN_CHAPTER_WORD_COUNT } from './BookText';
-import { isChapterLabel, isClosingLabel, isMatter, isNumberedTitle } from './labels';
+import { findRepeatedValues } from './findRepeatedValues';
+import {
+  isChapterLabel,
+  isExcerptLabel,
+  isMatter,
+  isNumberedTitle,
+  isOpeningLabel,
+} from './labels';
 import type { Evidence } from './markDivisions';
 import type { Segment } from './segments';
 
@@ -12,7 +19,7 @@ const MAX_UNLABELLED_OPENING_SHARE = 0.02;
 /** A title page, a dedication or an advertisement has fewer words than this. */
 const SHORT_PAGE_WORD_COUNT = 300;
 const MATTER_FILE_NAME_PATTERN =
-  /(?:^|[/_-])(?:cover|title_?(?:page)?|halftitle|copyright|dedication|epigraph|toc|contents|nav|colophon|about\w*|also_?by|ack\w*)[\d_-]*\.\w+$/i;
+  /(?:^|[/_-])(?:cover|title_?(?:page)?|halftitle|copyright|dedication|epigraph|toc|contents|nav|colophon|about(?:_?(?:th|author)[a-z_]*)?|also_?by|ack(?:nowledg\w+)?)[\d_-]*\.\w+$/i;
 
 /** Whether an unclassified segment at an edge of the book shows any sign of being matter. */
 function resemblesMatter(book: BookText, segment: Segment, title: string): boolean {
@@ -68,7 +75,15 @@ export function findBodyStart(
   }
 
   // In a book of numbered chapters, whatever precedes the first one is preliminary.
-  let firstChapterIndex = opening.find((index) => isChapter(index) && isLong(index));
+  const numberedParentLabels = new Set(
+    segments.filter(isNumbered).map(({ parentLabel }) => parentLabel),
+  );
+  const opensTitledChapters = ({ label, labelType, isPartHeading }: Segment) =>
+    labelType === 'part' && isPartHeading && !numberedParentLabels.has(label);
+  let firstChapterIndex = opening.find(
+    (index) =>
+      isChapter(index) && (isLong(index) || opensTitledChapters(segments[index] as Segment)),
+  );
   if (firstChapterIndex !== undefined && isNumberedBook(book, segments)) {
     while (firstChapterIndex > 0 && isChapter(firstChapterIndex - 1)) firstChapterIndex--;
     return firstChapterIndex;
@@ -102,14 +117,33 @@ export function findBodyEnd(
 ): number {
   const indexesFromEnd = [...segments.keys()].slice(bodyStart + 1).reverse();
   const ending = listEdgeIndexes(book, segments, declaredKinds, indexesFromEnd);
-  let bodyEnd =
-    ending.findLast((index) => isClosingLabel(segments[index]?.label ?? '')) ?? segments.length;
+  // A label that repeats, as "Notes" does after every essay, does not show where the body ends.
+  const repeatedLabels = findRepeatedValues(
+    segments
+      .slice(bodyStart)
+      .map(({ label }) => label)
+      .filter(Boolean),
+  );
+  let bodyEnd = segments.length;
+  let nextChapter: Segment | null = null;
   for (const index of ending) {
-    if (index >= bodyEnd) continue;
     const segment = segments[index] as Segment;
-    if (isChapterLike(segment, declaredKinds[index])) break;
-    if (declaredKinds[index] || (index === bodyEnd - 1 && resemblesMatter(book, segment, ''))) {
+    const declaredKind = declaredKinds[index];
+    if (isChapterLike(segment, declaredKind)) {
+      nextChapter = segment;
+      continue;
+    }
+    const isExcerpt = isExcerptLabel(segment.label);
+    // Numbering that restarts after back matter belongs to endnotes or to a sample of another book.
+    const closesBody: boolean = nextChapter
+      ? (declaredKind === 'backMatter' || isExcerpt) && isOpeningLabel(nextChapter.label)
+      : isMatter(declaredKind);
+    const adjoinsBackMatter =
+      index === bodyEnd - 1 &&
+      (isMatter(declaredKind) || isExcerpt || resemblesMatter(book, segment, ''));
+    if (adjoinsBackMatter || (closesBody && !repeatedLabels.has(segment.label))) {
       bodyEnd = index;
+      nextChapter = null;
     }
   }
   return bodyEnd;

@@ -116,6 +116,75 @@ it('keeps a sample chapter of another book out of the body', async () => {
   ]);
 });
 
+describe('kinds by position', () => {
+  const describeLongChapter = (title) => ({ title, html: buildParagraph(2000) });
+  const LONG_CHAPTERS = ['Chapter 1', 'Chapter 2', 'Chapter 3'].map(describeLongChapter);
+
+  async function listTitlesAfterChapters(...titles) {
+    const chapters = [...LONG_CHAPTERS, ...describeChapters(...titles).chapters];
+    return (await listTitles({ chapters })).slice(LONG_CHAPTERS.length);
+  }
+
+  it('keeps an excerpt from a character’s diary, and the ending after it, in the body', async () => {
+    const titles = ['Excerpt from the Diary of Ann', 'Chapter 4', 'Epilogue'];
+
+    expect(await listTitlesAfterChapters(...titles)).toEqual(titles);
+  });
+
+  it('takes an excerpt that starts again at Chapter 1 for back matter', async () => {
+    expect(await listTitlesAfterChapters('An Excerpt from Birch', 'Chapter 1')).toEqual([
+      'back: An Excerpt from Birch',
+      'back: Chapter 1',
+    ]);
+  });
+
+  it('takes endnotes that are listed under chapter labels, without nesting, for back matter', async () => {
+    expect(await listTitlesAfterChapters('Notes', 'Chapter 1', 'Chapter 2')).toEqual([
+      'back: Notes',
+      'back: Chapter 1',
+      'back: Chapter 2',
+    ]);
+  });
+
+  it('keeps the last essay in the body when notes follow every essay', async () => {
+    expect(await listTitlesAfterChapters('Notes', 'Ash', 'Notes')).toEqual([
+      'back: Notes',
+      'Ash',
+      'back: Notes',
+    ]);
+  });
+
+  it('starts the body at the first part when its chapters have titles and no numbers', async () => {
+    const chapters = [
+      { title: 'Part One', html: '' },
+      { title: 'Ash' },
+      describeLongChapter('Part Two'),
+    ];
+
+    expect(await listTitles({ chapters })).toEqual(['Ash', 'Part Two']);
+  });
+
+  it.each(['Introduction: Her Life', 'INTRODUCTION Her Life'])(
+    'takes a long "%s" for front matter',
+    async (title) => {
+      const [firstTitle] = await listTitles({
+        chapters: [describeLongChapter(title), ...LONG_CHAPTERS],
+      });
+
+      expect(firstTitle).toBe('front: Introduction: Her Life');
+    },
+  );
+
+  it('does not cut the last chapter at a file that is named after the book', async () => {
+    const documents = [
+      { href: 'book.xhtml', body: CHAPTERS },
+      { href: 'About_Grace_split_002.xhtml', body: buildParagraph() },
+    ];
+
+    expect(await listTitles({ documents, toc: CHAPTER_LINKS })).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+});
+
 describe('matter without an anchor', () => {
   it('leaves a preface that shares a file with the first chapter out of its summary text', async () => {
     const { book } = await importEpub({

@@ -4,7 +4,7 @@ import {
   BACK_MATTER_LABEL,
   CARDINAL_WORD,
   CHAPTER_WORD,
-  CLOSING_LABEL,
+  EXCERPT_LABEL,
   FRONT_MATTER_LABEL,
   NARRATIVE_LABEL,
   ORDINAL_WORD,
@@ -54,20 +54,22 @@ const PATTERNS: [LabelType, RegExp][] = [
       `^(?:${FRONT_MATTER_LABEL}|(?:${CONTRIBUTOR}|${POSSESSIVE}) (?:preface|introduction|foreword).*)$`,
     ),
   ],
-  [
-    'backMatter',
-    new RegExp(`^(?:${BACK_MATTER_LABEL}|${CLOSING_LABEL}|${CONTRIBUTOR} (?:notes?|afterword))$`),
-  ],
+  ['backMatter', new RegExp(`^(?:${BACK_MATTER_LABEL}|${CONTRIBUTOR} (?:notes?|afterword))$`)],
 ];
 
-const CLOSING_LABEL_PATTERN = new RegExp(`^${CLOSING_LABEL}$`, 'i');
+const EXCERPT_LABEL_PATTERN = new RegExp(`^${EXCERPT_LABEL}$`, 'i');
+const OPENING_LABEL_PATTERN = new RegExp(
+  `^(?:(?:${CHAPTER_WORD} |${PART_WORD} )?(?:0?1|i|one)${WORD_END}(?![ -]hundred)|prolog|第[一1][章回話话])`,
+  'i',
+);
+const LEADING_CAPITALS_PATTERN = /^[A-Z]{5,}(?= [A-Z][a-z])/;
 const NUMBERED_TITLE_PATTERN = new RegExp(`^(?:\\d+[.:)]? |${ROMAN_NUMERAL}[.:] )`);
 const UNSPACED_NUMBER_PATTERN = new RegExp(`^(${CHAPTER_WORD})(?=${NUMBER})`, 'i');
 const CHAPTER_NUMBER_PATTERN = new RegExp(`^${CHAPTER_WORD} (?:the )?${NUMBER}`, 'i');
 const ROMAN_NUMERAL_PATTERN = new RegExp(`^${ROMAN_NUMERAL}$`, 'i');
 
 export function classifyLabel(label: string): LabelType | null {
-  const text = label
+  const text = separateLeadingLabel(label)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/^[[\s]+|[\].:\s]+$/g, '');
@@ -78,8 +80,13 @@ export function isMatter(type: string | null | undefined): type is 'frontMatter'
   return type === 'frontMatter' || type === 'backMatter';
 }
 
-export function isClosingLabel(label: string): boolean {
-  return CLOSING_LABEL_PATTERN.test(label);
+export function isExcerptLabel(label: string): boolean {
+  return EXCERPT_LABEL_PATTERN.test(label);
+}
+
+/** Whether the chapter or part with `label` is the first of a sequence, as "Chapter 1" is. */
+export function isOpeningLabel(label: string): boolean {
+  return OPENING_LABEL_PATTERN.test(label);
 }
 
 export function isChapterLabel(type: LabelType | null | undefined): boolean {
@@ -95,9 +102,16 @@ export function isRomanNumeral(word: string): boolean {
   return ROMAN_NUMERAL_PATTERN.test(word);
 }
 
+/** "PREFACE The Early Years" becomes "PREFACE: The Early Years". */
+function separateLeadingLabel(label: string): string {
+  return label.replace(LEADING_CAPITALS_PATTERN, (word) =>
+    classifyLabel(word) === null ? word : `${word}:`,
+  );
+}
+
 /** Repairs labels that have lost a line break, such as "CHAPTERXXVII" and "Chapter I The Storm". */
-export function separateChapterNumber(label: string): string {
-  const spacedLabel = label.replace(UNSPACED_NUMBER_PATTERN, '$1 ');
+export function restoreSeparators(label: string): string {
+  const spacedLabel = separateLeadingLabel(label).replace(UNSPACED_NUMBER_PATTERN, '$1 ');
   const number = CHAPTER_NUMBER_PATTERN.exec(spacedLabel)?.[0] ?? '';
   const rest = spacedLabel.slice(number.length);
   return number && /^ [A-Z“"‘]/.test(rest) ? `${number}.${rest}` : spacedLabel;

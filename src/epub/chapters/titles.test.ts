@@ -15,6 +15,9 @@ it.each([
   ['CHAPTER TWO A MERRY CHRISTMAS', 'Chapter Two. A Merry Christmas'],
   ['CHAPTER 9. The FBI Calls', 'Chapter 9. The FBI Calls'],
   ['THE 16TH OF JULY', 'The 16th of July'],
+  ['Chapter 3: DNA', 'Chapter 3: DNA'],
+  ['Made in the U.S.A.', 'Made in the U.S.A.'],
+  ['关于 DNA', '关于 DNA'],
   ['And Then...', 'And Then...'],
 ])('formats "%s" as "%s"', (label, expectedTitle) => {
   expect(formatLabel(label)).toBe(expectedTitle);
@@ -30,6 +33,12 @@ it('removes an illustration’s caption from a title', async () => {
   ];
 
   expect(await listTitles({ ...book, toc })).toEqual(['Chapter I', 'Chapter II']);
+});
+
+it('gives the book’s title to an only chapter that is listed under a line of the title page', async () => {
+  const chapters = [{ title: 'Ann Reed', html: '' }, { title: 'London, 1864' }];
+
+  expect(await listTitles({ title: 'Ash', chapters })).toEqual(['Ash']);
 });
 
 it('calls a bare number a chapter in an English book', async () => {

@@ -1,20 +1,30 @@
-import { isEnglish } from '../language';
+import { isEnglish, UNSPACED_SCRIPT_RANGES } from '../language';
 import { createNameSet } from '../markup/elementNames';
 import type { BookText } from './BookText';
 import { readHeading } from './findHeadings';
+import { findRepeatedValues } from './findRepeatedValues';
 import type { Evidence } from './markDivisions';
-import { isChapterLabel, isRomanNumeral, separateChapterNumber } from './labels';
+import { isChapterLabel, isRomanNumeral, restoreSeparators } from './labels';
 import type { ChapterSegment } from './resizeSegments';
 
 const MINOR_WORDS = createNameSet('a an and as at but by for from in of on or the to with');
-const CAPITALS_PATTERN = /^[^a-z\u00df-\u00ff\u0430-\u045f]+$/;
+/** Capitals among Han or kana characters are a Latin name or acronym. */
+const CAPITALS_PATTERN = new RegExp(
+  `^[^a-z\\u00df-\\u00ff\\u0430-\\u045f${UNSPACED_SCRIPT_RANGES}]+$`,
+);
+const ACRONYM_SUBTITLE_PATTERN = /[a-z].*: [A-Z]{2,4}$/;
+const FINAL_PUNCTUATION_PATTERN = /[^.][.:;,]$/;
+const INITIALISM_PATTERN = /(?:^|\s)(?:[A-Z]\.){2,}$/;
 const WORD_PATTERN = /[A-Z\u00c0-\u024f\u0400-\u042f][A-Z\u00c0-\u024f\u0400-\u042f'’]*/g;
 const CLAUSE_PATTERN = /[^.:—(“"]+/g;
 const MATTER_TITLES = { frontMatter: 'Opening pages', backMatter: 'Closing pages' };
 
 /** Removes a final full stop or colon, and converts text in capitals to title case. */
 export function formatLabel(label: string): string {
-  const text = separateChapterNumber(label).replace(/([^.])[.:;,]$/, '$1');
+  const text = restoreSeparators(label).replace(FINAL_PUNCTUATION_PATTERN, (ending) =>
+    INITIALISM_PATTERN.test(label) ? ending : ending.charAt(0),
+  );
+  if (ACRONYM_SUBTITLE_PATTERN.test(text)) return text;
   // "CHAPTER IV. The Storm" has capitals in one clause only.
   return text.replace(CLAUSE_PATTERN, (clause) =>
     CAPITALS_PATTERN.test(clause) ? convertToTitleCase(clause) : clause,
@@ -54,6 +64,8 @@ export function createTitles(
       title = division?.title || formatLabel(headingLabel) || MATTER_TITLES[kind];
     } else if (label === '') {
       title = hasOneBodyChapter ? evidence.title : `Section ${bodyChapterNumber}`;
+    } else if (hasOneBodyChapter && kind === 'body' && isTitlePageLabel(chapter)) {
+      title = evidence.title;
     } else if (
       chapter.labelType === 'ordinal' &&
       !isNumberedSubsection(chapter) &&
@@ -82,6 +94,11 @@ export function createTitles(
   });
 }
 
+/** Generated tables of contents list each line of a title page, the last of which holds the text. */
+function isTitlePageLabel({ labelType, labelStart, start }: ChapterSegment): boolean {
+  return labelType === null && labelStart > start;
+}
+
 function isNumberedSubsection({
   labelType,
   kind,
@@ -96,11 +113,4 @@ function isNumberedSubsection({
 /** "BOOK TWO: 1805" becomes "Book Two". */
 function shortenParentLabel(label: string): string {
   return formatLabel(/^(\S+ \S+?)(?:[:.—–] ?| [-—–] )\S/.exec(label)?.[1] ?? label);
-}
-
-function findRepeatedValues(values: string[]): Set<string> {
-  const seenValues = new Set<string>();
-  const repeatedValues = new Set<string>();
-  for (const value of values) (seenValues.has(value) ? repeatedValues : seenValues).add(value);
-  return repeatedValues;
 }

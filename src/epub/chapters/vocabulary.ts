@@ -19,7 +19,7 @@ export const ORDINAL_WORD = createGroup(`
 `);
 
 export const CHAPTER_WORD = createGroup(`
-  chapter, chap\\., letter, stave, canto, chapitre, lettre, chant, cap[ií]tulo, cap[ií]tol, capitolo,
+  chapter, chap\\., letter, stave, canto, sc[eè]ne, chapitre, lettre, chant, cap[ií]tulo, cap[ií]tol, capitolo,
   capitolul, kapitel, kapittel, kapitola, hoofdstuk, rozdział, fejezet, luku, bölüm, bab, chương,
   глава, розділ, κεφάλαιο, الفصل, פרק, अध्याय
 `);
@@ -34,16 +34,19 @@ export const NARRATIVE_LABEL = createGroup(`
   epilog, proloog, epiloog, пролог, эпилог, 序章, 终章, 終章, 楔子, 尾声, 尾聲, プロローグ, エピローグ
 `);
 
+const SUBTITLE = '(?::| ?[—–]| -) ?.+';
+
 export const FRONT_MATTER_LABEL = createGroup(`
   (?:front )?cover ?(?:page|image)?, (?:half[- ]?)?title(?:[- ]?page)?, frontispiece, imprint,
   copyright(?: page| notice| information)?, dedication, epigraph, (?:table of |brief |the )?contents, toc,
   (?:list of )?(?:illustrations|figures|tables|plates|maps|abbreviations|characters),
-  (?:preface|foreword)(?: (?:to|by|of|for) .*)?, introductory(?: note)?, prefatory note,
-  introduction(?: (?:and|by) .*| to .* edition)?, dramatis person(?:ae|æ), cast of characters,
-  persons of the \\w+, praise for .*, about (?:this|the) (?:book|edition),
-  (?:a )?note on the (?:text|translation), chronology,
+  (?:preface|foreword)(?: (?:to|by|of|for) .*|${SUBTITLE})?, introductory(?: note)?, prefatory note,
+  introduction(?: (?:and|by) .*| to .* edition|${SUBTITLE})?, dramatis person(?:ae|æ), cast of characters,
+  persons of the \\w+, praise(?: for .*)?, maps?, family trees?, about (?:this|the) (?:book|edition),
+  (?:a )?note on (?:the|this) (?:text|translation|edition), chronology, (?:content|trigger) warnings?,
   couverture, page de titre, table des matières, sommaire, préface, avant-propos, dédicace,
-  portada, cubierta, [ií]ndice, prefacio, prefácio, introducción, introdução, dedicatoria, sumário,
+  avertissement, du même auteur,
+  portad(?:a|illa), cubierta, sinopsis, [ií]ndice, prefacio, prefácio, introducción, introdução, dedicatoria, sumário,
   copertina, frontespizio, prefazione, introduzione, titel(?:seite|blatt)?, inhalt(?:sverzeichnis)?,
   vorwort, vorrede, einleitung, widmung, impressum, inhoud(?:sopgave)?, voorwoord, spis treści,
   обложка, заглавие, содержание, оглавление, предисловие.*, введение, аннотация,
@@ -52,21 +55,26 @@ export const FRONT_MATTER_LABEL = createGroup(`
 `);
 
 export const BACK_MATTER_LABEL = createGroup(`
-  (?:foot|end ?)note, (?:foot|end ?|explanatory )?notes, notes (?:on|to) (?:["“‘].*|chapter .*|the text),
-  afterword(?: by .*)?, appendi(?:x|ces)(?:[ .:].*)?, (?:select(?:ed)? )?bibliography, references,
-  works cited, further reading, glossary, (?:general )?index, credits, colophon,
-  uncopyright, author biography,
-  (?:also|other books|books|more) by .*, also available.*, advertisements?, back cover, errata,
-  (?:reading group|discussion) (?:guide|questions), (?:the )?(?:full )?(?:project gutenberg™? )?licen[cs]e,
-  postface, annexes?, remerciements, bibliographie, notas, ap[eéê]ndice.*, agradecim(?:ie|e)ntos,
+  (?:foot|end ?)note, (?:foot|end ?|explanatory |textual |source )?notes, notes (?:on|to) (?:["“‘].*|chapter .*|the text),
+  afterword(?: by .*|${SUBTITLE})?, appendi(?:x|ces)(?:[ .:].*)?, annexures?,
+  (?:select(?:ed)? )?bibliography, (?:suggested )?references, works cited, (?:further|suggested) reading,
+  glossary(?: of .*)?, (?:general )?index, (?:\\w+ )?credits, permissions, colophon, uncopyright,
+  acknowledge?ments?, (?:about|meet) the (?:authors?|translator|publisher|illustrator), author biography,
+  (?:historical|biographical|bibliographical) note, a note (?:on|about) the (?:type|author),
+  (?:also|other books|other titles|books|works|more) by .*, other titles, newsletters?(?: sign.*)?,
+  thanks?(?: you)? for reading!?, (?:an? )?sneak peek.*, (?:read on|keep reading) for .*,
+  also available.*, advertisements?, back cover, errata,
+  (?:reading group|discussion|book club|reader[’']?s[’']?) (?:guide|questions),
+  (?:topics and )?questions (?:and topics )?for discussion, (?:the )?(?:full )?(?:project gutenberg™? )?licen[cs]e,
+  postface, annexes?, remerciements, bibliographie, notes? de l[’']auteur, notas, créditos,
+  nota del? (?:la )?autora?, acerca de (?:esta edición|la autora), ap[eéê]ndice.*, agradecim(?:ie|e)ntos,
   bibliograf[ií]a, sobre (?:el|la|o|a) autora?, ringraziamenti, nachwort, anhang, anmerkungen,
-  fußnoten, danksagung, über (?:den|die) autor(?:in)?, nawoord, noten, przypisy, примечания,
+  fußnoten, dank(?:sagung)?, leseprobe.*, über (?:den|die) autor(?:in)?, nawoord, noten, przypisy, примечания,
   комментарии, сноски, послесловие, приложени[ея].*, информация, об авторе,
   后记, 後記, 附录.*, 附錄.*, 注释, 註釋, 跋, あとがき, 奥付, 解説
 `);
 
-/** What follows these near the end of a book is not its story, even a sample "Chapter 1". */
-export const CLOSING_LABEL = createGroup(`
-  acknowledge?ments?, about the (?:authors?|translator|publisher|illustrator),
-  (?:an? )?(?:excerpt|extract|preview|sneak peek) (?:from|of|at) .*, (?:read on|keep reading) for .*
+/** Names either a sample of another book or a document inside the story; position decides which. */
+export const EXCERPT_LABEL = createGroup(`
+  (?:an? )?(?:excerpt|extract|preview) (?:from|of) .*
 `);
