@@ -28,11 +28,13 @@ interface BookCoverProps {
   title: string;
   author: string;
   uri: string | null;
+  /** Lettering that is drawn over the image at `uri`. */
+  overlayUri?: string | null;
   width: number;
 }
 
 /** A 2:3 cover. It is typographic when `uri` is null or fails to load. */
-export function BookCover({ title, author, uri, width }: BookCoverProps) {
+export function BookCover({ title, author, uri, overlayUri, width }: BookCoverProps) {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View
@@ -43,16 +45,19 @@ export function BookCover({ title, author, uri, width }: BookCoverProps) {
       {uri === null || uri === failedUri ? (
         <TypographicCover title={title} author={author} width={width} />
       ) : (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          // A disk cache would keep a copy of the cover after the book is deleted.
-          cachePolicy="memory"
-          contentFit="cover"
-          transition={120}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        (overlayUri ? [uri, overlayUri] : [uri]).map((layerUri, layerIndex) => (
+          <Image
+            key={layerIndex}
+            source={{ uri: layerUri }}
+            recyclingKey={layerUri}
+            // A disk cache would keep a copy of the cover after the book is deleted.
+            cachePolicy="memory"
+            contentFit="cover"
+            transition={120}
+            onError={() => setFailedUri(layerUri)}
+            style={StyleSheet.absoluteFill}
+          />
+        ))
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import {
   PNG_BYTES,
   repeatWord,
 } from './testing/buildEpub';
+import { getCoverOverlayPath } from './storedBook';
 import { importEpub } from './testing/importEpub';
 
 const TEXT = `Café\u00a0society — ${repeatWord(60)}`;
@@ -163,6 +164,26 @@ it('imports thousands of paragraphs that omit their end tags', async () => {
   expect(epub.chapters[0].wordCount).toBe(2_000);
 });
 
+describe('a CSS background image', () => {
+  async function listImagePaths({ isFixedLayout }) {
+    const { book } = await importEpub({
+      isFixedLayout,
+      documents: [{ href: 'page.xhtml', body: '<div class="art">The End</div>' }],
+      css: 'div.art { background: url("art.png") no-repeat }',
+      entries: { 'OEBPS/art.png': PNG_BYTES },
+    });
+    return (await book.loadChapter(0)).imagePaths;
+  }
+
+  it('is the image of a fixed-layout page', async () => {
+    expect(await listImagePaths({ isFixedLayout: true })).toEqual(['OEBPS/art.png']);
+  });
+
+  it('is not shown in a reflowable book', async () => {
+    expect(await listImagePaths({ isFixedLayout: false })).toEqual([]);
+  });
+});
+
 it('names no file after an entry, so no path can leave the book’s directory', async () => {
   const { epub } = await importEpub({
     documents: [{ href: '../../../escape.xhtml', body: '<p>Text</p>' }],
@@ -209,6 +230,19 @@ describe('cover', () => {
     ],
   ])('is %s', async (_, description) => {
     expect(await readCover(description)).toEqual({ name: 'cover.png', bytes: PNG_BYTES });
+  });
+
+  it('keeps the lettering over an SVG’s bitmap as an overlay, with its styles as attributes', async () => {
+    const svg = `<svg viewBox="0 0 2 3"><style>path{fill:#fff} .box{fill:#000}</style><rect/>
+      <image href="art.png"/><path class="box" d="M0 0" onclick="x"/><path d="M1 1"/></svg>`;
+    const { epub } = await importEpub({ ...describeSvgCover(svg), entries });
+
+    const overlay = epub.files.find(({ name }) => name === getCoverOverlayPath(epub.coverFileName));
+
+    expect(new TextDecoder().decode(overlay.bytes)).toBe(
+      '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 3">' +
+        '<path d="M0 0" fill="#000"></path><path d="M1 1" fill="#fff"></path></svg>',
+    );
   });
 
   it('stays an SVG when it is a drawing', async () => {

@@ -4,7 +4,7 @@ import { getDirection } from './language';
 import { assertFileSize } from './limits';
 import { assertUnprotected } from './publication/assertUnprotected';
 import { createBookFiles } from './publication/createBookFiles';
-import { readCover } from './publication/readCover';
+import { readCoverFiles } from './publication/readCover';
 import { readNavigation } from './publication/readNavigation';
 import { readPackage } from './publication/readPackage';
 import { readSpine } from './publication/readSpine';
@@ -55,7 +55,7 @@ export async function parseEpub(
   });
   const navigation = await readNavigation(archive, publication, slicer);
   const outline = await buildOutline({ documents, navigation, title, language }, slicer);
-  const cover = await readCover(archive, publication, navigation.landmarks, slicer);
+  const coverFiles = await readCoverFiles(archive, publication, navigation.landmarks, slicer);
   const { files, storedDocuments } = await createBookFiles(
     archive,
     documents,
@@ -81,8 +81,8 @@ export async function parseEpub(
     }),
     createJsonFile(TOC_FILE_NAME, outline.tocEntries),
     createJsonFile(ANCHORS_FILE_NAME, anchors),
+    ...coverFiles,
   );
-  if (cover) files.push(cover);
   onProgress?.(1);
 
   return {
@@ -91,7 +91,7 @@ export async function parseEpub(
     language,
     chapters: outline.chapters,
     files,
-    coverFileName: cover?.name ?? null,
+    coverFileName: coverFiles[0]?.name ?? null,
   };
 }
 

@@ -12,6 +12,18 @@ export const INDEX_FILE_NAME = 'index.json';
 export const TOC_FILE_NAME = 'toc.json';
 export const ANCHORS_FILE_NAME = 'anchors.json';
 
+export const COVER_OVERLAY_FILE_NAME = 'cover-overlay.svg';
+
+export function getCoverFileName(extension: string, { hasOverlay = false } = {}): string {
+  return `${hasOverlay ? 'cover-artwork' : 'cover'}.${extension}`;
+}
+
+/** The path of the lettering to draw over the cover at `coverPath`, or null when it has none. */
+export function getCoverOverlayPath(coverPath: string): string | null {
+  const overlayPath = coverPath.replace(/cover-artwork\.\w+$/, COVER_OVERLAY_FILE_NAME);
+  return overlayPath === coverPath ? null : overlayPath;
+}
+
 export function getChunkFileName(spineIndex: number, chunkIndex: number): string {
   return `text-${spineIndex}-${chunkIndex}.txt`;
 }

@@ -33,7 +33,10 @@ export async function decodeChunks(bytes: Uint8Array, slicer: TimeSlicer): Promi
 }
 
 export async function decodeText(bytes: Uint8Array, slicer: TimeSlicer): Promise<string> {
-  const chunks = await decodeChunks(bytes, slicer);
+  return joinChunks(await decodeChunks(bytes, slicer));
+}
+
+export function joinChunks(chunks: TextChunk[]): string {
   return chunks.map((chunk) => chunk.text).join('');
 }
 

@@ -6,6 +6,7 @@ import {
   collapseWhitespace,
   findElementsByName,
   getTextContent,
+  isElement,
   type MarkupElement,
   splitTokens,
 } from '../markup/nodes';
@@ -25,6 +26,7 @@ export interface SpineItem {
   path: string;
   isImage: boolean;
   isLinear: boolean;
+  isFixedLayout: boolean;
   itemrefId: string | undefined;
 }
 
@@ -69,7 +71,7 @@ export async function readPackage(archive: Archive, slicer: TimeSlicer): Promise
     language: LANGUAGE_TAG_PATTERN.test(language) ? language : null,
     pageProgression: spine.attributes['page-progression-direction'],
     spineStep: spine.step,
-    spine: readSpine(spine, manifest),
+    spine: readSpine(spine, manifest, declaresFixedLayout(metadata)),
     manifest,
     guide: findElementsByName(root, 'reference').flatMap(({ attributes }) => {
       const target = resolveReference(attributes.href ?? '', path);
@@ -86,6 +88,15 @@ function readMetadata(metadata: MarkupElement, name: string): string[] {
     .filter((value) => value !== '');
 }
 
+/** The parser takes `meta` for HTML's void element, so its value is the node that follows it. */
+function declaresFixedLayout({ children }: MarkupElement): boolean {
+  const index = children.findIndex(
+    (child) => isElement(child) && child.attributes.property === 'rendition:layout',
+  );
+  const value = index < 0 ? undefined : children[index + 1];
+  return value !== undefined && getTextContent(value).trim() === 'pre-paginated';
+}
+
 function readManifest(root: MarkupElement, packagePath: string): ManifestItem[] {
   return findElementsByName(root, 'item').map(({ attributes }) => ({
     id: attributes.id ?? '',
@@ -96,7 +107,11 @@ function readManifest(root: MarkupElement, packagePath: string): ManifestItem[] 
   }));
 }
 
-function readSpine(spine: MarkupElement, manifest: ManifestItem[]): SpineItem[] {
+function readSpine(
+  spine: MarkupElement,
+  manifest: ManifestItem[],
+  isFixedLayout: boolean,
+): SpineItem[] {
   const itemsById = new Map(manifest.map((item) => [item.id, item]));
   const itemrefs = findElementsByName(spine, 'itemref');
   assertWithinLimit('spineItemCount', itemrefs.length);
@@ -106,6 +121,9 @@ function readSpine(spine: MarkupElement, manifest: ManifestItem[]): SpineItem[] 
       path: item?.path ?? '',
       isImage: item?.mediaType.startsWith('image/') ?? false,
       isLinear: attributes.linear !== 'no',
+      isFixedLayout:
+        isFixedLayout ||
+        splitTokens(attributes.properties).includes('rendition:layout-pre-paginated'),
       itemrefId: attributes.id,
     };
   });

@@ -1,13 +1,14 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { escapeAttribute } from 'entities/escape';
 
-import { decodeChunks, type TextChunk } from '../archive/decodeText';
+import { decodeChunks, joinChunks, type TextChunk } from '../archive/decodeText';
 import type { Archive } from '../archive/openArchive';
 import { formatReference } from '../archive/paths';
 import { type ScannedDocument, scanDocument } from '../chapters/scanDocument';
 import { EpubError } from '../EpubError';
 import { assertWithinLimit } from '../limits';
 import type { TimeSlicer } from '../TimeSlicer';
+import { createBackgroundImageFinder } from './createBackgroundImageFinder';
 import type { SpineItem } from './readPackage';
 
 export interface SpineDocument extends SpineItem, ScannedDocument {
@@ -30,11 +31,19 @@ export async function readSpine(
   const totalByteCount = byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
   assertWithinLimit('spineByteCount', totalByteCount);
 
+  const findBackgroundImage = createBackgroundImageFinder(archive, slicer);
   const documents: SpineDocument[] = [];
   let scannedByteCount = 0;
   for (const [spineIndex, item] of spine.entries()) {
     const chunks = await decodeChunks(await readSource(archive, item, slicer), slicer);
-    const source = chunks.map((chunk) => chunk.text).join('');
+    const backgroundPath =
+      item.isFixedLayout && (await findBackgroundImage(joinChunks(chunks), item.path));
+    if (backgroundPath) {
+      // At the end of the body, the element changes no CFI of the page's own content.
+      const text = formatImageElement(backgroundPath);
+      chunks.push({ text, bytes: utf8fromStringLoose(text) });
+    }
+    const source = joinChunks(chunks);
     assertIsText(source, item.path);
     const byteCount = byteCounts[spineIndex] ?? 0;
     const scannedDocument = await scanDocument(source, spineIndex, slicer, (fraction) =>
@@ -52,10 +61,13 @@ export async function readSpine(
 /** An image or SVG spine item is wrapped in a page, so that it scales like any other image. */
 async function readSource(archive: Archive, item: SpineItem, slicer: TimeSlicer) {
   if (item.isImage && archive.getByteCount(item.path) !== null) {
-    const url = escapeAttribute(formatReference({ path: item.path, fragment: '' }));
-    return utf8fromStringLoose(`<html><head/><body><img src="${url}" alt=""/></body></html>`);
+    return utf8fromStringLoose(`<html><head/><body>${formatImageElement(item.path)}</body></html>`);
   }
   return (await archive.readEntry(item.path, slicer)) ?? new Uint8Array();
+}
+
+function formatImageElement(path: string): string {
+  return `<img src="${escapeAttribute(formatReference({ path, fragment: '' }))}" alt=""/>`;
 }
 
 /** Some DRM schemes encrypt documents without declaring it in encryption.xml. */

@@ -43,6 +43,7 @@ export interface EpubDescription {
   /** `true` adds a one-pixel PNG. */
   cover?: true | { href: string; mediaType: string; content: string | Uint8Array };
   css?: string;
+  isFixedLayout?: boolean;
   pageProgression?: 'ltr' | 'rtl';
   /** Entries by path from the archive's root, where the book is in `OEBPS/`. Null removes one. */
   entries?: Record<string, string | Uint8Array | null>;
@@ -163,7 +164,7 @@ ${title === null ? '' : `<dc:title>${escapeUTF8(title)}</dc:title>`}
 ${author === null ? '' : `<dc:creator>${escapeUTF8(author)}</dc:creator>`}
 <dc:language>${language}</dc:language>
 ${cover && version === 2 ? '<meta name="cover" content="front"/>' : ''}
-</metadata>
+${description.isFixedLayout ? '<meta property="rendition:layout">pre-paginated</meta>' : ''}</metadata>
 <manifest>
 ${navigationItem}
 <item id="css" href="style.css" media-type="text/css"/>

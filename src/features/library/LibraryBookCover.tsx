@@ -1,6 +1,7 @@
 import type { Book } from '@contracts/book';
 
 import { BookCover } from '@/components/BookCover';
+import { getCoverOverlayPath } from '@/epub/storedBook';
 import { useCoverUri } from '@/services/useCoverUri';
 import { useHasBookFile } from '@/storage/hooks';
 
@@ -12,5 +13,16 @@ export function useLocalCoverUri(book: Book): string | null {
 
 export function LibraryBookCover({ book, width }: { book: Book; width: number }) {
   const uri = useLocalCoverUri(book);
-  return <BookCover title={book.title} author={book.author} uri={uri} width={width} />;
+  const overlayUri = useCoverUri({
+    coverPath: book.coverPath && getCoverOverlayPath(book.coverPath),
+  });
+  return (
+    <BookCover
+      title={book.title}
+      author={book.author}
+      uri={uri}
+      overlayUri={overlayUri}
+      width={width}
+    />
+  );
 }
