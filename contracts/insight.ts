@@ -13,6 +13,7 @@ export const characterSchema = z.object({
   /** Other names that the covered chapters use for this person. */
   aliases: z.array(z.string()),
   role: characterRoleSchema,
+  /** Empty when the model insisted on an alias that the covered chapters do not support. */
   description: z.string(),
   /** The first of `chapterIndexes`. */
   firstChapter: chapterIndexSchema,

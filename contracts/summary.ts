@@ -22,7 +22,7 @@ export const toneSchema = z.enum([
 export type Tone = z.infer<typeof toneSchema>;
 
 export const intensitySchema = z.number().int().min(1).max(5);
-export const characterNameSchema = z.string().trim().min(1).max(MAX_CHARACTER_NAME_LENGTH);
+const characterNameSchema = z.string().trim().min(1).max(MAX_CHARACTER_NAME_LENGTH);
 
 const summaryBaseSchema = syncedRecordSchema.extend({
   bookId: z.uuid(),

@@ -31,6 +31,10 @@ function createChoice(mode: Mode, answer: Answer) {
   switch (mode) {
     case 'fenced':
       return createMessageChoice(`\`\`\`json\n${serialiseAnswer(answer)}\n\`\`\``);
+    case 'reasoning':
+      return createMessageChoice(
+        `<think>Start with {"summary": ...}</think>${serialiseAnswer(answer)}`,
+      );
     case 'refusal':
       return {
         message: { role: 'assistant', content: null, refusal: 'I cannot help with that.' },
@@ -56,6 +60,9 @@ function createChoice(mode: Mode, answer: Answer) {
 }
 
 export function createReply(instructions: string, data: string, rule: Rule): Reply {
+  if (rule.mode === 'promptFilter')
+    return { status: 400, body: { error: { code: 'content_filter' } } };
+
   const errorStatus = HTTP_STATUS_BY_MODE[rule.mode];
   if (errorStatus) {
     const { retryAfterSeconds } = rule;

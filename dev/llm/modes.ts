@@ -4,6 +4,8 @@ export const modeSchema = z.enum([
   'normal',
   /** A valid answer in a Markdown code fence, as from a provider without `response_format`. */
   'fenced',
+  /** A valid answer after the model's reasoning, which holds a draft. */
+  'reasoning',
   'refusal',
   'contentFilter',
   'empty',
@@ -13,6 +15,8 @@ export const modeSchema = z.enum([
   'insertName',
   /** Repeats the answer's text until it exceeds every length limit. */
   'overlong',
+  /** A content filter that rejects the prompt with HTTP 400. */
+  'promptFilter',
   'http401',
   'http429',
   'http500',

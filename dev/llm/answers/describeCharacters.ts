@@ -12,11 +12,9 @@ const IDENTITY_STATEMENT =
   /\[[AB]\],? (?:is|was|who is|alias|known as|called)(?: really| in fact| also)? (?:\p{Lu}\p{Ll}+\.? )?\[[AB]\](?!['’]s)/u;
 
 function groupCharacters(data: string) {
+  const chapterCounts = getElementTexts(data, 'chapter_count').map(Number);
   const chapterCountsByName = new Map(
-    getElementTexts(data, 'name').map((text) => {
-      const [name = '', chapterCount] = text.split('\n');
-      return [name, Number(chapterCount)];
-    }),
+    getElementTexts(data, 'name').map((name, position) => [name, chapterCounts[position]]),
   );
   return groupNameForms([...chapterCountsByName.keys()])
     .map((forms) => ({
@@ -40,19 +38,20 @@ export function describeCharacters(data: string) {
   const sentences = splitSentences(text).map((sentence) => sentence.text);
   const usedSentences = new Set<string | undefined>();
 
-  const characters = groupCharacters(data).flatMap(({ forms }, rank) => {
+  const characters = groupCharacters(data).flatMap(({ forms }) => {
     const mentions = sentences.filter((sentence) => forms.some((form) => sentence.includes(form)));
     const [description = mentions[0]] = mentions
       .filter((sentence) => !usedSentences.has(sentence))
       .sort((first, second) => scoreDescription(second, forms) - scoreDescription(first, forms));
     if (!description) return [];
+    const isFirstDescribed = usedSentences.size === 0;
     usedSentences.add(description);
 
     const hostility = countMatches(mentions.join(' '), HOSTILE_WORD) / (mentions.length + 2);
     const secondaryRole = hostility > 0.15 ? 'antagonist' : 'supporting';
     return {
       name: forms[0],
-      role: rank === 0 ? 'protagonist' : secondaryRole,
+      role: isFirstDescribed ? 'protagonist' : secondaryRole,
       description: shortenText(description, MAX_DESCRIPTION_LENGTH),
       aliases: forms.slice(1).map((name) => ({ name, evidence: null })),
     };

@@ -18,7 +18,7 @@ const HEADINGS_BY_LANGUAGE: Record<Language, string[]> = {
 const NON_FICTION_HEADINGS = ['The ideas so far', 'Where you left off', 'Open questions'];
 const UNRESOLVED_MATTER =
   /[?？]|\b(?:whether|why|wonder|secret|promis|suspect|hope|doubt|nobody|somebody|would not|might)/i;
-const PARAGRAPH_SENTENCE_COUNT = 3;
+const PARAGRAPH_SENTENCE_COUNT = 2;
 
 function getPassages(data: string): string[] {
   return getElementTexts(data, '(?:earlier_chapters|chapter|latest_chapter)');

@@ -3,17 +3,26 @@ import { z } from 'zod';
 import { findUngroundedNames } from '../grounding/findUngroundedNames';
 import { ApiError } from '../http/ApiError';
 import type { RequestContext } from '../http/RequestContext';
+import { MalformedOutputError } from '../llm/chatCompletions';
 import { fillTemplate } from '../llm/fillTemplate';
 import { generateJson } from '../llm/generateJson';
+import { createLenientListSchema } from '../llm/lenientSchemas';
+import correctFormat from '../prompts/correctFormat.md';
 import correctLength from '../prompts/correctLength.md';
 import correctNames from '../prompts/correctNames.md';
 import rules from '../prompts/rules.md';
 
 /** The fields that prompts/rules.md asks of every answer. */
 export const groundedOutputSchema = z.object({
-  language: z.string().max(35),
-  declaredNames: z.array(z.string()),
+  // A name such as "English" would select no dictionary, and so weaken the grounding check.
+  language: z
+    .string()
+    .max(35)
+    .regex(/^[A-Za-z]{2,3}(?:[-_][\w-]+)?$/),
+  declaredNames: createLenientListSchema(z.string()),
 });
+
+type GroundedOutput = z.infer<typeof groundedOutputSchema>;
 
 export interface Finding {
   /** For the log. */
@@ -31,14 +40,15 @@ interface GroundedTask<Output> {
   /** Names in `output` that are stored or shown beside the prose. */
   getListedNames?(output: Output): string[];
   isTooLong(output: Output): boolean;
-  reviewFurther?(output: Output): Promise<Finding[]>;
+  /** A check of the task's own. `safeOutput` is `output` without what `finding` objects to. */
+  reviewFurther?(output: Output): Promise<{ finding: Finding; safeOutput: NoInfer<Output> } | null>;
 }
 
-async function reviewOutput<Output extends z.infer<typeof groundedOutputSchema>>(
+async function reviewOutput<Output extends GroundedOutput>(
   task: GroundedTask<Output>,
   output: Output,
 ): Promise<Finding[]> {
-  const findings = (await task.reviewFurther?.(output)) ?? [];
+  const findings: Finding[] = [];
   if (task.isTooLong(output)) findings.push({ kind: 'too long', correction: correctLength });
 
   const ungroundedNames = await findUngroundedNames({
@@ -54,23 +64,41 @@ async function reviewOutput<Output extends z.infer<typeof groundedOutputSchema>>
   return findings;
 }
 
-/** Generates an answer about a book. A finding gets one corrected attempt; a second is a failure. */
-export async function generateGrounded<Output extends z.infer<typeof groundedOutputSchema>>(
+/** `result` is present if it is safe to store, even when `findings` calls for a better one. */
+async function runAttempt<Output extends GroundedOutput>(
+  task: GroundedTask<Output>,
+  corrections: string[],
+  context: RequestContext,
+): Promise<{ result?: { output: Output; model: string }; findings: Finding[] }> {
+  const instructions = [rules, ...task.instructions, ...corrections].join('\n');
+  const prompt = { instructions, data: task.data };
+  try {
+    const { output, model } = await generateJson({ prompt, schema: task.schema }, context);
+    const findings = await reviewOutput(task, output);
+    const furtherReview = await task.reviewFurther?.(output);
+    const result = { output: furtherReview?.safeOutput ?? output, model };
+    return {
+      result: findings.length === 0 ? result : undefined,
+      findings: furtherReview ? [...findings, furtherReview.finding] : findings,
+    };
+  } catch (error) {
+    if (!(error instanceof MalformedOutputError)) throw error;
+    const correction = fillTemplate(correctFormat, { paths: error.paths.join(', ') });
+    return { findings: [{ kind: 'malformed', correction }] };
+  }
+}
+
+/** Generates an answer about a book. A finding gets one corrected attempt. */
+export async function generateGrounded<Output extends GroundedOutput>(
   task: GroundedTask<Output>,
   context: RequestContext,
 ): Promise<{ output: Output; model: string }> {
-  async function runAttempt(corrections: string[]) {
-    const instructions = [rules, ...task.instructions, ...corrections].join('\n');
-    const prompt = { instructions, data: task.data };
-    const result = await generateJson({ prompt, schema: task.schema }, context);
-    return { result, findings: await reviewOutput(task, result.output) };
-  }
+  const firstAttempt = await runAttempt(task, [], context);
+  if (firstAttempt.result && firstAttempt.findings.length === 0) return firstAttempt.result;
 
-  const firstAttempt = await runAttempt([]);
-  if (firstAttempt.findings.length === 0) return firstAttempt.result;
-
-  const secondAttempt = await runAttempt(firstAttempt.findings.map(({ correction }) => correction));
-  if (secondAttempt.findings.length === 0) return secondAttempt.result;
+  const corrections = firstAttempt.findings.map(({ correction }) => correction);
+  const secondAttempt = await runAttempt(task, corrections, context);
+  if (secondAttempt.result) return secondAttempt.result;
 
   const kinds = secondAttempt.findings.map(({ kind }) => kind).join(' and ');
   throw new ApiError('generationFailed', `The corrected LLM output is ${kinds}.`);

@@ -38,6 +38,12 @@ export function areFormsOfOneName(firstName: string, secondName: string): boolea
   return areNested(first.words, second.words) && areNested(first.titles, second.titles);
 }
 
+/** Stricter than `areFormsOfOneName`: false for "Mrs. Bennet" and "Jane Bennet", who share a surname. */
+export function isRewordedName(name: string, originalName: string): boolean {
+  const getFirstWord = (text: string) => normaliseText(splitName(text).words[0] ?? '');
+  return areFormsOfOneName(name, originalName) && getFirstWord(name) === getFirstWord(originalName);
+}
+
 function maskName(text: string, name: string, otherName: string, mask: string): string {
   const { titles, words } = splitName(name);
   const distinctWords = (words.length > 0 ? words : titles).filter(

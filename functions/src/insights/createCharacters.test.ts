@@ -31,6 +31,21 @@ it('lists protagonists first, then the rest by appearances', () => {
   ]);
 });
 
+it.each([
+  ['another case', 'NORA', 'Nora'],
+  ['an added title', 'Mr. Crake', 'Crake'],
+])('resolves a name with %s to the listed name', (_, name, listedName) => {
+  expect(getNames([describeCharacter(name)])).toEqual([listedName]);
+});
+
+it('does not resolve a name to a relative with the same surname', () => {
+  expect(getNames([describeCharacter('Mrs. Quill')])).toEqual([]);
+});
+
+it('uses a listed alias when the name is not listed', () => {
+  expect(getNames([describeCharacter('Miss Nora Quill', { aliases: ['Nora'] })])).toEqual(['Nora']);
+});
+
 it('drops a name that no chapter lists', () => {
   expect(getNames([describeCharacter('Elias')])).toEqual([]);
 });

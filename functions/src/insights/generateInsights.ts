@@ -17,7 +17,6 @@ import { getNextTimestamp, loadResult, storeResult } from '../ai/storedResults';
 import type { RequestContext } from '../http/RequestContext';
 import { formatData } from '../llm/formatData';
 import insightsInstructions from '../prompts/insights.md';
-import { findAliasClaims } from './aliasClaims';
 import { collectAppearances, sampleChapters, type ChapterCast } from './appearances';
 import { createCharacters, describedCharacterSchema } from './createCharacters';
 import { reviewAliases } from './reviewAliases';
@@ -38,8 +37,9 @@ async function generateCharacters(
 
   const sample = sampleChapters(chapters, appearances);
   const summaryBodies = sample.map(({ body }) => body);
-  const nameElements = [...appearances].map(([name, chapterIndexes]) =>
-    formatData('name', `${name}\n${chapterIndexes.length}`),
+  const nameElements = [...appearances].map(
+    ([name, { length }]) =>
+      `${formatData('name', name)}\n${formatData('chapter_count', `${length}`)}`,
   );
   const { output } = await generateGrounded(
     {
@@ -50,8 +50,7 @@ async function generateCharacters(
       getListedNames: ({ characters }) => characters.map(({ name }) => name),
       isTooLong: ({ characters }) =>
         characters.some(({ description }) => description.length > MAX_DESCRIPTION_LENGTH),
-      reviewFurther: ({ characters }) =>
-        reviewAliases(findAliasClaims(characters, summaryBodies), context),
+      reviewFurther: (answer) => reviewAliases(answer, summaryBodies, context),
     },
     context,
   );

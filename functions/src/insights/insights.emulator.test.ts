@@ -100,6 +100,21 @@ describe('when the model merges two different names', () => {
     expect(nameGroups).toEqual([['Anna Reed'], ['Vesper']]);
   });
 
+  it('keeps neither the alias nor the description if the model insists', async () => {
+    const character = {
+      name: 'Anna Reed',
+      role: 'Protagonist',
+      description: 'Secretly Vesper.',
+      aliases: ['Vesper'],
+    };
+    await book.setLlmRule({ overrides: { characters: [character] } });
+    const [first, second] = book.createSummaries(2);
+
+    const { characters } = await getInsight([first, { ...second, characterNames: ['Vesper'] }]);
+
+    expect(characters).toMatchObject([{ name: 'Anna Reed', aliases: [], description: '' }]);
+  });
+
   it('has the evidence judged without the names', async () => {
     await getNameGroups(`Vesper follows Anna Reed past ${book.marker}.`);
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { Finding } from '../ai/generateGrounded';
 import type { RequestContext } from '../http/RequestContext';
 import { fillTemplate } from '../llm/fillTemplate';
 import { formatData } from '../llm/formatData';
 import { generateJson } from '../llm/generateJson';
 import correctAliases from '../prompts/correctAliases.md';
 import identityInstructions from '../prompts/identity.md';
-import type { AliasClaim } from './aliasClaims';
+import { findAliasClaims } from './aliasClaims';
+import type { DescribedCharacter } from './createCharacters';
 
 const verdictsSchema = z.object({ isSamePerson: z.array(z.boolean()) });
 
@@ -22,10 +22,21 @@ async function findConfirmedStatements(statements: string[], context: RequestCon
   return statements.filter((_, position) => output.isSamePerson[position]);
 }
 
-export async function reviewAliases(
-  claims: AliasClaim[],
+/** The description is removed too, because it can state the identity that the alias claimed. */
+function removeAliases(character: DescribedCharacter, aliasNames: string[]): DescribedCharacter {
+  const aliases = character.aliases.filter(({ name }) => !aliasNames.includes(name));
+  return aliases.length === character.aliases.length
+    ? character
+    : { ...character, aliases, description: '' };
+}
+
+/** Resolves with null when `summaryBodies` support every alias in `output`. */
+export async function reviewAliases<Output extends { characters: DescribedCharacter[] }>(
+  output: Output,
+  summaryBodies: string[],
   context: RequestContext,
-): Promise<Finding[]> {
+) {
+  const claims = findAliasClaims(output.characters, summaryBodies);
   const statements = claims.flatMap(({ maskedEvidence }) => maskedEvidence ?? []);
   const confirmedStatements = await findConfirmedStatements(statements, context);
   const unsupportedNames = claims
@@ -33,8 +44,14 @@ export async function reviewAliases(
       ({ maskedEvidence }) => !maskedEvidence || !confirmedStatements.includes(maskedEvidence),
     )
     .map(({ aliasName }) => aliasName);
-  if (unsupportedNames.length === 0) return [];
+  if (unsupportedNames.length === 0) return null;
 
   const correction = fillTemplate(correctAliases, { names: JSON.stringify(unsupportedNames) });
-  return [{ kind: 'unsupported in its aliases', correction }];
+  const characters = output.characters.map((character) =>
+    removeAliases(character, unsupportedNames),
+  );
+  return {
+    finding: { kind: 'unsupported in its aliases', correction },
+    safeOutput: { ...output, characters },
+  };
 }

@@ -53,7 +53,14 @@ it('accepts output in a code fence', async () => {
   expect((await requestSummary()).output).toEqual({ summary: TEXT });
 });
 
+it('accepts output after inline reasoning', async () => {
+  await fakeLlm.setRule({ mode: 'reasoning' });
+
+  expect((await requestSummary()).output).toEqual({ summary: TEXT });
+});
+
 it.each([
+  [{ mode: 'promptFilter' }, 'The LLM refused.'],
   [{ mode: 'refusal' }, 'The LLM refused.'],
   [{ mode: 'contentFilter' }, 'The LLM refused.'],
   [{ mode: 'empty' }, 'The LLM output is empty.'],

@@ -23,6 +23,20 @@ const MAX_OUTPUT_TOKEN_COUNT = 8_000;
 const MAX_ATTEMPT_COUNT = 3;
 const BASE_RETRY_DELAY_MS = 500;
 
+/** Some providers report a filtered or overlong prompt as HTTP 400, with one of these codes. */
+const REJECTED_PROMPT_CODE = /content_filter|content_policy_violation|context_length_exceeded/;
+
+/** The model answered, but not with JSON that matches the schema. */
+export class MalformedOutputError extends ApiError {
+  /** The JSON paths of the mismatches. They hold schema keys only, never output. */
+  readonly paths: string[];
+
+  constructor(paths: string[]) {
+    super('generationFailed', 'The LLM output is malformed.');
+    this.paths = paths;
+  }
+}
+
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
   message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
@@ -34,7 +48,13 @@ const completionSchema = z.object({
 
 type Attempt =
   | { isSuccess: true; responseText: string }
-  | { isSuccess: false; reason: string; isTransient: boolean; retryAfterMs?: number };
+  | {
+      isSuccess: false;
+      reason: string;
+      isTransient: boolean;
+      retryAfterMs?: number;
+      responseText?: string;
+    };
 
 /** `Retry-After` holds either seconds or an HTTP date. */
 function parseRetryAfter(header: string | null): number | undefined {
@@ -66,6 +86,7 @@ async function postPrompt(provider: Provider, prompt: Prompt, deadline: number):
     if (response.ok) return { isSuccess: true, responseText };
     return {
       isSuccess: false,
+      responseText,
       reason: `HTTP ${response.status}`,
       isTransient: response.status === 429 || response.status >= 500,
       retryAfterMs: parseRetryAfter(response.headers.get('Retry-After')),
@@ -80,6 +101,9 @@ async function postWithRetries(provider: Provider, prompt: Prompt, deadline: num
   for (let attemptCount = 1; ; attemptCount += 1) {
     const attempt = await postPrompt(provider, prompt, deadline);
     if (attempt.isSuccess) return attempt.responseText;
+    if (REJECTED_PROMPT_CODE.test(attempt.responseText ?? '')) {
+      throw new ApiError('generationFailed', 'The LLM refused.');
+    }
 
     const delayMs = attempt.retryAfterMs ?? BASE_RETRY_DELAY_MS * attemptCount;
     const canRetry =
@@ -94,9 +118,10 @@ async function postWithRetries(provider: Provider, prompt: Prompt, deadline: num
 function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value {
   try {
     return schema.parse(JSON.parse(text));
-  } catch {
+  } catch (error) {
     // The parsers' own messages quote their input.
-    throw new ApiError('generationFailed', 'The LLM output is malformed.');
+    const paths = error instanceof z.ZodError ? error.issues.map(({ path }) => path) : [[]];
+    throw new MalformedOutputError(paths.map((path) => ['$', ...path].join('.')));
   }
 }
 
@@ -112,9 +137,10 @@ function getContent(choice: z.infer<typeof choiceSchema> | undefined): string {
   return content;
 }
 
-/** Providers that ignore `response_format` put the object in a code fence or after a preamble. */
+/** The object can follow a model's reasoning or a preamble, or be in a code fence. */
 function extractJsonObject(content: string): string {
-  return content.slice(content.indexOf('{'), content.lastIndexOf('}') + 1);
+  const answer = content.replace(/^.*<\/think(?:ing)?>/s, '');
+  return answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
 }
 
 /** One Chat Completions call whose output must be a JSON object that matches `schema`. */

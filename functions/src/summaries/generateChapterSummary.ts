@@ -4,7 +4,6 @@ import type { SummariseChapterRequest, SummariseChapterResponse } from '@contrac
 import { MAX_CHAPTER_CHARACTER_COUNT, MAX_CHAPTER_SUMMARY_LENGTH } from '@contracts/limits';
 import {
   chapterSummarySchema,
-  characterNameSchema,
   getChapterSummaryId,
   intensitySchema,
   toneSchema,
@@ -17,15 +16,22 @@ import { runWithLease } from '../ai/runWithLease';
 import { getNextTimestamp, loadResult, storeResult } from '../ai/storedResults';
 import type { RequestContext } from '../http/RequestContext';
 import { formatData } from '../llm/formatData';
+import {
+  createLenientEnumSchema,
+  createLenientIntegerSchema,
+  createLenientListSchema,
+  markdownSchema,
+  personNameSchema,
+} from '../llm/lenientSchemas';
 import chapterInstructions from '../prompts/chapter.md';
 import { incrementCounter, keepCounter } from './regeneration';
 import { createRegenerationInstructions, createSummaryResponse } from './summaryVersion';
 
 const outputSchema = z.object({
-  summary: z.string().trim().min(1),
-  tone: toneSchema,
-  intensity: intensitySchema,
-  characterNames: z.array(characterNameSchema),
+  summary: markdownSchema.min(1),
+  tone: createLenientEnumSchema(toneSchema),
+  intensity: createLenientIntegerSchema(intensitySchema),
+  characterNames: createLenientListSchema(personNameSchema),
   ...groundedOutputSchema.shape,
 });
 
@@ -42,7 +48,10 @@ async function generateContent(text: string, extraInstructions: string[], contex
     context,
   );
   const { summary: body, tone, intensity, language } = output;
-  const characterNames = [...new Set(output.characterNames)].slice(0, MAX_CHAPTER_CHARACTER_COUNT);
+  const characterNames = [...new Set(output.characterNames.filter(Boolean))].slice(
+    0,
+    MAX_CHAPTER_CHARACTER_COUNT,
+  );
   return { body, tone, intensity, characterNames, language, model };
 }
 

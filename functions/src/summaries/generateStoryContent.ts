@@ -5,6 +5,12 @@ import { bookKindSchema, type StorySoFar } from '@contracts/summary';
 import type { BookContext } from '../ai/bookTransaction';
 import { generateGrounded, groundedOutputSchema } from '../ai/generateGrounded';
 import type { ChapterText } from '../ai/passages';
+import {
+  createLenientEnumSchema,
+  markdownListSchema,
+  markdownSchema,
+  plainTextSchema,
+} from '../llm/lenientSchemas';
 import storyInstructions from '../prompts/storySoFar.md';
 import { mergeBlocks } from './mergeBlocks';
 import { formatStoryData, planBlocks } from './planBlocks';
@@ -12,14 +18,15 @@ import { formatStoryData, planBlocks } from './planBlocks';
 const WORD_LIMIT = 450;
 
 const partSchema = z.object({
-  heading: z.string().trim().min(1).max(60),
-  body: z.string().trim().min(1),
+  heading: plainTextSchema.max(60),
+  body: markdownSchema.min(1),
 });
 const outputSchema = z.object({
-  bookKind: bookKindSchema,
+  bookKind: createLenientEnumSchema(bookKindSchema),
   story: partSchema,
   whereYouLeftOff: partSchema,
-  openThreads: partSchema,
+  // Empty when the chapters leave nothing open.
+  openThreads: partSchema.extend({ body: markdownListSchema }),
   ...groundedOutputSchema.shape,
 });
 

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
@@ -11,7 +12,9 @@ import {
   type Passage,
 } from '../ai/passages';
 import { getUserReference } from '../firestore/database';
+import { ApiError } from '../http/ApiError';
 import blockInstructions from '../prompts/block.md';
+import { createExcerpt } from './createExcerpt';
 import {
   createBlockPassage,
   MAX_BLOCK_SUMMARY_LENGTH,
@@ -53,11 +56,25 @@ async function getBlockText(data: string, context: BookContext) {
   return blockText;
 }
 
+/**
+ * A reader cannot regenerate a block, so one that the model cannot write is replaced by sentences
+ * of its passages. That excerpt is not stored, and the next Story so far tries the merge again.
+ */
 async function mergePassages(passages: Passage[], context: BookContext): Promise<Block> {
+  const blockText = await getBlockText(formatPassages(passages), context).catch(
+    (error: unknown) => {
+      if (!(error instanceof ApiError) || error.code !== 'generationFailed') throw error;
+      logger.warn(`An excerpt replaces a block: ${error.message}`);
+      return {
+        summary: createExcerpt(passages, MAX_BLOCK_SUMMARY_LENGTH),
+        briefSummary: createExcerpt(passages, MAX_BRIEF_SUMMARY_LENGTH),
+      };
+    },
+  );
   return {
     firstIndex: Math.min(...passages.map(({ firstIndex }) => firstIndex)),
     lastIndex: Math.max(...passages.map(({ lastIndex }) => lastIndex)),
-    ...(await getBlockText(formatPassages(passages), context)),
+    ...blockText,
   };
 }
 

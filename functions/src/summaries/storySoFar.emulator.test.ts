@@ -1,4 +1,5 @@
 import { storySoFarSchema } from '@contracts/summary';
+import { INSERTED_NAME } from '@dev/llm/modes';
 
 import { fakeLlm } from '../../testing/emulators';
 import { createTestBook, getErrorCode } from '../../testing/testBook';
@@ -109,7 +110,7 @@ describe('Story so far', () => {
 
   it.each([
     ['its own text', 2],
-    ['a block', 25],
+    ['its own text and a block', 25],
   ])('stores nothing when %s has an ungrounded name', async (_, chapterCount) => {
     await book.setLlmRule({ mode: 'insertName' });
 
@@ -119,6 +120,32 @@ describe('Story so far', () => {
     expect(await book.user.getDocuments('summaries')).toEqual([]);
     expect(await book.user.getDocuments('summaryBlocks')).toEqual([]);
   });
+
+  it('accepts open threads as an array', async () => {
+    const openThreads = { heading: '**Open threads**', body: ['The harvest.', 'The weather.'] };
+    await book.setLlmRule({ overrides: { openThreads } });
+
+    expect((await getStory(book.createSummaries(2))).parts.openThreads).toEqual({
+      heading: 'Open threads',
+      body: '- The harvest.\n- The weather.',
+    });
+  });
+
+  it.each(['refusal', 'insertName'])(
+    'is made from an excerpt of a block that fails with %s',
+    async (mode) => {
+      // Only the block's prompt holds the second sentence of chapter 3.
+      await fakeLlm.setRule({ match: `waited beside sentinel3x ${book.marker}`, mode });
+
+      const story = await getStory(book.createSummaries(25));
+
+      const { data } = (await book.getLlmRequests()).at(-1);
+      expect(story.coverage).toHaveLength(25);
+      expect(data).toMatch(/<earlier_chapters>\nAnna Reed walked beside sentinel0x/);
+      expect(data).not.toContain(INSERTED_NAME);
+      expect(await book.user.getDocuments('summaryBlocks')).toEqual([]);
+    },
+  );
 
   it("does not return another user's result for the same bookId", async () => {
     const summaries = book.createSummaries(25);
@@ -214,7 +241,7 @@ describe('a 365-chapter book', () => {
   });
 
   it('repeats only the failed block on a retry', async () => {
-    await book.setLlmRule({ mode: 'refusal', requestCount: 1 });
+    await book.setLlmRule({ mode: 'http401', requestCount: 1 });
     await book.requestStory(book.createSummaries(365));
 
     expect(await countCallsDuring(() => getStory(book.createSummaries(365)))).toBe(2);

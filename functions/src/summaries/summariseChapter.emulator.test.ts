@@ -114,6 +114,35 @@ describe('a failure', () => {
   });
 });
 
+describe('output that deviates from the schema', () => {
+  it('is normalised without a second call when its meaning is clear', async () => {
+    const overrides = {
+      tone: 'Tense',
+      intensity: '4',
+      characterNames: ['**Anna Reed**', ''],
+      note: 1,
+    };
+    await book.setLlmRule({ overrides });
+
+    expect(await getSummary(2)).toMatchObject({
+      tone: 'tense',
+      intensity: 4,
+      characterNames: ['Anna Reed'],
+    });
+    expect(await book.countLlmCalls()).toBe(1);
+  });
+
+  it.each([
+    ['tone', 'humorous'],
+    ['language', 'English'],
+  ])('gets one more attempt, whose prompt names the invalid %s', async (fieldName, value) => {
+    await book.setLlmRule({ overrides: { [fieldName]: value }, requestCount: 1 });
+
+    expect((await book.summariseChapter(2)).status).toBe(200);
+    expect((await book.getLlmRequests())[1].prompt).toContain(`$.${fieldName}`);
+  });
+});
+
 describe('an ungrounded name', () => {
   it('gets one more attempt, whose prompt names it', async () => {
     await book.setLlmRule({ mode: 'insertName', requestCount: 1 });

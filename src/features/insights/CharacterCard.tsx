@@ -12,6 +12,7 @@ import { usePalette } from '@/components/theme/ThemeScope';
 import { convertMarkdownToPlainText } from '@/features/summaries/markdown';
 import { getChapterLabel } from '@/features/summaries/planning/chapterLabels';
 
+import { getInitial } from './initial';
 import { computePresence } from './presence';
 
 const ROLES: Record<CharacterRole, { label: string; colorName: ColorName }> = {
@@ -62,7 +63,6 @@ function PresenceStrip({
 export function CharacterCard(props: CharacterCardProps) {
   const { name, aliases, role, description, firstChapter } = props.character;
   const color = usePalette()[ROLES[role].colorName];
-  const [initial] = name;
   const otherNames = aliases.filter((alias) => !name.includes(alias));
   return (
     <Card className="mb-3 gap-3">
@@ -73,7 +73,7 @@ export function CharacterCard(props: CharacterCardProps) {
           style={{ backgroundColor: applyOpacity(color, 0.16) }}
         >
           <Text maxFontSizeMultiplier={1.2} className="font-serif-bold text-lg" style={{ color }}>
-            {initial}
+            {getInitial(name)}
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
@@ -88,9 +88,11 @@ export function CharacterCard(props: CharacterCardProps) {
           </Text>
         </View>
       </View>
-      <Text variant="prose" className="text-[15px] leading-[23px]">
-        {convertMarkdownToPlainText(description)}
-      </Text>
+      {description !== '' && (
+        <Text variant="prose" className="text-[15px] leading-[23px]">
+          {convertMarkdownToPlainText(description)}
+        </Text>
+      )}
       {otherNames.length > 0 && <Text variant="caption">Also called {otherNames.join(', ')}</Text>}
       <PresenceStrip {...props} color={color} />
     </Card>
