@@ -5,6 +5,7 @@ import { areVariants } from './wordVariants';
 /** An article that Arabic or Hebrew joins to a name, or a Japanese or Korean honorific. */
 const UNCASED_AFFIX = /^(?:ال|ה)(?=.{3})|(?<=.)(?:さん|さま|くん|ちゃん|先生|[様君氏씨님])$/u;
 const HAN_TEXT = /^\p{Script=Han}+$/u;
+const DOTTED_ACRONYM = /(?:\p{Lu}\.){2,}/gu;
 const MIN_HAN_PART_LENGTH = 2;
 
 /** "Hay Market" also grounds "Haymarket". */
@@ -17,7 +18,11 @@ export type SourceIndex = ReturnType<typeof createSourceIndex>;
 /** Answers whether the text that a model was given holds a word, in any form. */
 export function createSourceIndex(inputText: string, language: string) {
   const text = normaliseText(inputText);
-  const words = new Set(findCasedWords(text));
+  // "M.R.C.S." also grounds "MRCS".
+  const acronyms = (inputText.match(DOTTED_ACRONYM) ?? []).map((acronym) =>
+    normaliseText(acronym.replaceAll('.', '')),
+  );
+  const words = new Set([...findCasedWords(text), ...acronyms]);
   const capitalisedWords = new Set(
     findCapitalisedPhrases(inputText)
       .flatMap((phrase) => [...phrase.words, ...joinNeighbours(phrase.words)])

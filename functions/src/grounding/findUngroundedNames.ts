@@ -2,9 +2,10 @@ import { createSourceIndex, type SourceIndex } from './createSourceIndex';
 import { loadDictionary, type Dictionary } from './dictionary';
 import { findCapitalisedPhrases, findCasedWords, isCapitalised } from './findCapitalisedPhrases';
 import {
+  canIdentifySubject,
   isCapitalisedVocabulary,
   isDescriptiveWord,
-  isNumeralOrInitial,
+  isOrdinaryLabel,
   isTitleBeforeParticle,
   startsWithOrdinaryWord,
 } from './ordinaryWords';
@@ -25,7 +26,7 @@ const UNCASED_WORD = /\p{Lo}[\p{Lo}\p{Lm}\p{M}]*/gu;
 /** The words of each name in `summary` that has capital letters, declared or not. */
 function findProseNames(summary: string, dictionary: Dictionary | null): string[][] {
   return findCapitalisedPhrases(summary)
-    .filter((phrase) => !isTitleBeforeParticle(phrase))
+    .filter((phrase) => !isTitleBeforeParticle(phrase) && !isOrdinaryLabel(phrase, dictionary))
     .map((phrase) =>
       phrase.words
         .slice(startsWithOrdinaryWord(phrase, dictionary) ? 1 : 0)
@@ -38,7 +39,7 @@ function findMissingWords(
   source: SourceIndex,
   dictionary: Dictionary | null,
 ): string[] {
-  const words = nameWords.filter((word) => !isNumeralOrInitial(word) && word !== 'The');
+  const words = nameWords.filter(canIdentifySubject);
   const identifyingWords = words.every(isTitle) ? words : words.filter((word) => !isTitle(word));
   // "Haymarket" also grounds "Hay Market".
   if (source.hasWord(identifyingWords.join(''))) return [];

@@ -8,21 +8,27 @@ const ENGLISH_CAPITALISED_WORDS = new Set(
   Monday Tuesday Wednesday Thursday Friday Saturday Sunday Christmas Easter
   African American Arab Catholic Dutch European French German Greek Latin Muslim Protestant Roman
   Stoic Swiss Welsh Eastern Western Bible God Heaven
-  Author Book Chapter Epilogue Letter Narrator Part Prologue`.split(/\s+/),
+  Book Chapter Epilogue Letter Part Prologue`.split(/\s+/),
 );
+/** A model also declares these as names, for someone whom the text leaves unnamed. */
+const PLACEHOLDER_WORDS = new Set('Author Narrator Protagonist Speaker The Unnamed'.split(' '));
 /** The dictionary also lists most of these as surnames. */
 const GENERIC_PLACE_WORDS = new Set(
   'Abbey Bay Castle Hall Hill House Island Lake Lane Lodge Mount Park River Road Square Street'.split(
     ' ',
   ),
 );
-const ENGLISH_PROPER_ADJECTIVE = /(?:ish|ese|is[mt]|onic)s?$/;
+const ENGLISH_PROPER_ADJECTIVE = /(?:ish|ese|is[mt]|(?:on|th|[bmt])ic)s?$/;
 const ROMAN_NUMERAL = /^[IVXLC]+$/;
-/** What follows the subject of a sentence: "Victor will", "Victor's", "Victor returns". */
-const ENGLISH_PREDICATE = /^(?:['’]s\b| (?:will|would|later|soon|eventually|\p{Ll}+s)\b)/u;
+/** "GP" and "TV" as well as "J". */
+const INITIALS = /^\p{Lu}{1,2}$/u;
+/** English forms more words with these than a dictionary lists. */
+const ENGLISH_PREFIX = /^(?:Un|Non|Over)(?=\p{Ll}{5})/u;
+/** What follows the subject of a sentence: "Victor will", "Victor's", "Victor returns", "Victor:". */
+const ENGLISH_PREDICATE = /^(?::|['’]s\b| (?:will|would|later|soon|eventually|\p{Ll}+s)\b)/u;
 
-export function isNumeralOrInitial(word: string): boolean {
-  return word.length === 1 || ROMAN_NUMERAL.test(word);
+export function canIdentifySubject(word: string): boolean {
+  return !INITIALS.test(word) && !ROMAN_NUMERAL.test(word) && !PLACEHOLDER_WORDS.has(word);
 }
 
 /** Dates, nationalities and creeds. "Italian" differs from "Julian" in having a plural. */
@@ -40,11 +46,21 @@ export function startsWithOrdinaryWord(phrase: Phrase, dictionary: Dictionary | 
   if (!firstWord || !phrase.startsSentence) return false;
   if (!dictionary) return true;
 
+  const isCommonWord = [firstWord, firstWord.replace(ENGLISH_PREFIX, '')].some(
+    dictionary.isCommonWord,
+  );
   const isNameAsSubject =
     !secondWord &&
     dictionary.isProperWord(firstWord) &&
     ENGLISH_PREDICATE.test(phrase.followingText);
-  return dictionary.isCommonWord(firstWord) && !isNameAsSubject;
+  return isCommonWord && !isNameAsSubject;
+}
+
+/** A label such as "The Ongoing Game:" is in title case, so its capital letters mark no name. */
+export function isOrdinaryLabel(phrase: Phrase, dictionary: Dictionary | null): boolean {
+  const { words, followingText } = phrase;
+  const isOrdinary = (word: string) => isDescriptiveWord(word, dictionary);
+  return followingText.startsWith(':') && words.every(isOrdinary);
 }
 
 /** The title in "Madame de Valmont" is a phrase of its own, but names nobody. */
