@@ -235,6 +235,23 @@ describe('Story so far', () => {
     expect(screen.getByText('Through Chapter 2')).toBeOnTheScreen();
   });
 
+  it('shows the paragraphs after the opening one only on request', async () => {
+    await renderSummaries({
+      book: { summarisedCount: 2 },
+      prepare: ({ storage }, book) => {
+        const story = createStory(book.id, storage.summaries.getForBook(book.id));
+        story.parts.story.body = 'An overview.\n\nThe details.';
+        return storage.summaries.putFromServer(story);
+      },
+    });
+    await screen.findByText('An overview.');
+    expect(screen.queryByText('The details.')).toBeNull();
+
+    await pressButton('Read the full recap');
+
+    expect(screen.getByText('The details.')).toBeOnTheScreen();
+  });
+
   it('heads the first part of a non-fiction book', async () => {
     await renderSummaries({
       book: { summarisedCount: 2 },

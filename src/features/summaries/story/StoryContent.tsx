@@ -1,20 +1,17 @@
 import { View } from 'react-native';
 
-import type { StoryPart, StorySoFar } from '@contracts/summary';
-
 import { Badge } from '@/components/Badge';
-import { Text } from '@/components/Text';
 import { usePalette } from '@/components/theme/ThemeScope';
 
 import { CoverageNote } from '../CoverageNote';
 import { TargetControls } from '../jobs/TargetControls';
 import type { TargetWork } from '../jobs/useTargetWork';
-import { ModelText } from '../ModelText';
 import { describeCoverage } from '../planning/coverage';
 import { getStoryChapterIndexes, type SummaryPlan } from '../planning/summaryPlan';
 import { ProseSkeleton } from '../ProseSkeleton';
 import { RegenerateButton } from '../RegenerateButton';
 import { LatestSummaries } from './LatestSummaries';
+import { StoryText } from './StoryText';
 
 /** "Through Chapter XII", for the header above `StoryContent`. */
 export function StoryExtentBadge({ plan }: { plan: SummaryPlan | undefined }) {
@@ -22,32 +19,6 @@ export function StoryExtentBadge({ plan }: { plan: SummaryPlan | undefined }) {
   if (!plan?.story) return null;
   const { extent } = describeCoverage(plan, getStoryChapterIndexes(plan.story));
   return <Badge label={extent} color={palette.ai} className="max-w-full" />;
-}
-
-function StorySection({ part, language }: { part: StoryPart; language: string }) {
-  if (part.body.trim() === '') return null;
-  return (
-    <View className="gap-1.5">
-      {part.heading !== '' && (
-        <Text variant="overline" role="heading" className="text-ai">
-          {part.heading}
-        </Text>
-      )}
-      <ModelText markdown={part.body} language={language} />
-    </View>
-  );
-}
-
-function StoryText({ story: { parts, bookKind, language } }: { story: StorySoFar }) {
-  // The title "Story so far" already heads the first part of a novel.
-  const firstPart = bookKind === 'fiction' ? { ...parts.story, heading: '' } : parts.story;
-  return (
-    <>
-      <StorySection part={firstPart} language={language} />
-      <StorySection part={parts.whereYouLeftOff} language={language} />
-      <StorySection part={parts.openThreads} language={language} />
-    </>
-  );
 }
 
 /** Story so far in every state, for the Summaries card and the Reader's sheet. */
