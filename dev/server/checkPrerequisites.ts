@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
+
+import { isPortFree } from '../emulators/findFreePorts';
 
 const REQUIRED_PROGRAMS = [
   { command: 'java', versionFlag: '-version', advice: 'Install a JDK, version 17 or later' },
@@ -22,10 +22,8 @@ export function assertProgramsInstalled(): void {
 
 export async function assertPortsFree(host: string, ports: Record<string, number>): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    const server = createServer().listen(port, host);
-    await once(server, 'listening').catch(() => {
+    if (!(await isPortFree(host, port))) {
       throw new Error(`Port ${port} (${name}) is in use. Stop the program that listens on it.`);
-    });
-    await once(server.close(), 'close');
+    }
   }
 }
