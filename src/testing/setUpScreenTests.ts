@@ -25,6 +25,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// This hook re-renders a list one frame after its first layout, which can fall outside `act`.
+// It serves only the `onLoad` prop.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 // A phone has no `Buffer`. Seeing Node's, this library would take Expo's UTF-8-only `TextDecoder`
 // for Node's complete one, so it is loaded while the global is hidden.
 const nodeBuffer = globalThis.Buffer;
