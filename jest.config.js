@@ -20,11 +20,13 @@ const ESM_PACKAGES = [
 /** Name prefixes of packages that publish source for Metro to transform. */
 const NATIVE_PACKAGE_PREFIXES = [
   '@expo',
+  '@firebase',
   '@gorhom',
   '@react-native/(?!babel-preset)',
   '@react-native-',
   '@shopify',
   'expo',
+  'firebase',
   'lucide-react-native',
   'nativewind',
   'react-native(?!-reanimated/plugin|-worklets/plugin)',
