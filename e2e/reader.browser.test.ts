@@ -6,6 +6,7 @@ import {
   waitForReader,
 } from './support/readerActions';
 import { setUpPreview } from './support/setUpPreview';
+import { waitUntil } from './support/waitUntil';
 
 const openApp = setUpPreview();
 
@@ -21,12 +22,20 @@ function getHeadingX({ bookPage }) {
   return heading.evaluate((element) => Math.round(element.getBoundingClientRect().x));
 }
 
+function getStoredChapterFraction(app) {
+  return app.withAccount(({ storage }) => {
+    const book = storage.books.getAll().find(({ title }) => title === 'The Drowned Bell');
+    return storage.positions.get(book.id).chapterFraction;
+  });
+}
+
 test('shows the same page after an offline page turn and a restart', async () => {
   const app = await openSampleBook();
   const firstPageX = await getHeadingX(app);
+  const firstPageFraction = await getStoredChapterFraction(app);
   await app.setOffline(true);
   await turnPage(app);
-  await app.page.waitForTimeout(1_000);
+  await waitUntil(async () => (await getStoredChapterFraction(app)) > firstPageFraction);
   await app.setOffline(false);
 
   await app.reload();
@@ -45,5 +54,7 @@ test('lists the selected text in Highlights & notes and draws it on the page', a
 
   const visitedPage = app.page.locator('iframe[title="Book page"]').last().contentFrame();
   await app.page.getByRole('button', { name: 'Back to my place' }).waitFor();
-  expect(await visitedPage.locator('[data-color="pink"] > *').first().isVisible()).toBe(true);
+  const highlight = visitedPage.locator('[data-color="pink"] > *').first();
+  await highlight.waitFor();
+  expect(await highlight.isVisible()).toBe(true);
 });

@@ -23,14 +23,16 @@ function createLogin(hasSampleLibrary: boolean): TestLogin {
   return { id: `sam.${randomUUID().slice(0, 8)}`, displayName: 'Sam Whitlock', hasSampleLibrary };
 }
 
-async function waitForDevEntry(page: Page): Promise<void> {
-  await page.waitForFunction(() => 'hitherto' in window, null, { timeout: LOAD_TIMEOUT_MS });
+/** The router silently drops a navigation until its first screen is mounted. */
+async function waitForFirstScreen(page: Page): Promise<void> {
+  const buttons = page.getByRole('button').filter({ visible: true });
+  await buttons.first().waitFor({ timeout: LOAD_TIMEOUT_MS });
 }
 
 function createControls(page: Page) {
   async function reload(): Promise<void> {
     await page.reload();
-    await waitForDevEntry(page);
+    await waitForFirstScreen(page);
   }
 
   return {
@@ -91,7 +93,7 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
   const setScreenSize = await createScreenSizeSetter(page);
   await setScreenSize('phone');
   await page.goto(process.env.PREVIEW_URL);
-  await waitForDevEntry(page);
+  await waitForFirstScreen(page);
 
   const controls = createControls(page);
   const login =
