@@ -7,7 +7,7 @@ export interface Reference {
 
 const ABSOLUTE_URL_PATTERN = /^(?:[a-z][a-z\d+.-]*:|\/\/)/i;
 
-export function decodePercentEscapes(text: string): string {
+function decodePercentEscapes(text: string): string {
   if (!text.includes('%')) return text;
   try {
     return decodeURIComponent(text);

@@ -123,6 +123,21 @@ describe('without a useful table of contents', () => {
     expect(await listTitles(book)).toEqual(['Arrival', 'Departure']);
   });
 
+  it('cuts at headings when the entries end at the preface', async () => {
+    const chapters = ['Chapter 1', 'Chapter 2'].map((label) =>
+      buildSection(label, { wordCount: 600 }),
+    );
+    const book = describeOneFile(buildSection('Why'), buildSection('Preface'), ...chapters);
+    const toc = [linkToSection('Why'), linkToSection('Preface')];
+
+    expect(await listTitles({ ...book, toc })).toEqual([
+      'front: Why',
+      'front: Preface',
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
   it('cuts at headings when the only entry is the title page', async () => {
     const book = describeOneFile(
       buildSection('Title Page', { wordCount: 5 }),
@@ -142,6 +157,8 @@ describe('without a useful table of contents', () => {
     ['Глава I', 'Глава II'],
     ['第一回 開端', '第二回 結局'],
     ['Erstes Kapitel', 'Zweites Kapitel'],
+    ['Kapitel Eins', 'Kapitel Zwei'],
+    ['Capítulo uno', 'Capítulo dos'],
     ['Chapitre premier', 'Chapitre II'],
   ])('cuts at plain paragraphs labelled "%s" and "%s"', async (...labels) => {
     const book = describeOneFile(...labels.map((label) => `<p>${label}</p>${buildParagraph()}`));

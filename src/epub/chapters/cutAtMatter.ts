@@ -81,7 +81,8 @@ function isHeadingBoundary(
   if (isBoilerplate(division) || division?.type === 'chapter') return false;
   if (region === 'front') {
     const isBodyHeading = labelType === 'chapter' || labelType === 'narrative';
-    return isMatter(labelType) || (isBodyHeading && level !== null && !isLink);
+    const isProminent = level !== null || book.isDocumentStart(start);
+    return isMatter(labelType) || (isBodyHeading && isProminent && !isLink);
   }
   if (book.isDocumentStart(start)) return isMatter(labelType);
   return region !== 'middle' && labelType === 'backMatter';

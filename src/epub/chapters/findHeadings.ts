@@ -23,6 +23,7 @@ const MAX_UNMARKED_HEADING_LENGTH = 80;
 const ORNAMENT_PATTERN = /^[\s*#~_.·•—–⁂❦-]+$/;
 /** "Chapter 3 explains the method" and "Part two was worse," are sentences, not headings. */
 const SENTENCE_PATTERN = /^\S+ \S*[^\s.:—–-] [a-z]|^[a-z]|[,;，。]$/;
+const UNAMBIGUOUS_LABEL_PATTERN = /^(?:About the|Acknowledg|Afterword|Foreword)/;
 
 /** Lists the headings in `range`. Plain-text conversions have no heading elements, only labels. */
 export async function findHeadings(
@@ -75,7 +76,10 @@ function readUnmarkedHeading(book: BookText, start: number): Heading | null {
   const labelType = SENTENCE_PATTERN.test(label) ? null : classifyLabel(label);
   // A lone "Notes" or "Index" in running text is a label only in capitals or at a document's start.
   const isAmbiguous =
-    isMatter(labelType) && label !== label.toUpperCase() && !book.isDocumentStart(start);
+    isMatter(labelType) &&
+    !UNAMBIGUOUS_LABEL_PATTERN.test(label) &&
+    label !== label.toUpperCase() &&
+    !book.isDocumentStart(start);
   return labelType && !isAmbiguous
     ? { start, label, labelType, level: null, hasCaption: false }
     : null;

@@ -214,6 +214,32 @@ describe('matter without an anchor', () => {
     ]);
   });
 
+  it('does not absorb a prologue whose file has neither an entry nor a heading element', async () => {
+    const documents = [
+      { href: 'front.xhtml', body: buildSection('Preface') },
+      { href: 'opening.xhtml', body: `<p>Prologue</p>${buildParagraph()}` },
+      { href: 'book.xhtml', body: CHAPTERS },
+    ];
+    const toc = [linkToSection('Preface', 'front.xhtml'), ...CHAPTER_LINKS];
+
+    expect(await listTitles({ documents, toc })).toEqual([
+      'front: Preface',
+      'Prologue',
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
+  it('is cut at a plain "About the Author" line in the last chapter', async () => {
+    const book = describeOneFile(CHAPTERS, '<p><b>About the Author</b></p>', buildParagraph());
+
+    expect(await listTitles({ ...book, toc: CHAPTER_LINKS })).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+      'back: About the Author',
+    ]);
+  });
+
   it('is cut at the markers of Project Gutenberg', async () => {
     const book = describeOneFile(
       `${buildParagraph()}<p>*** START OF THE PROJECT GUTENBERG EBOOK TEST ***</p>`,

@@ -7,6 +7,7 @@ import {
   EXCERPT_LABEL,
   FRONT_MATTER_LABEL,
   NARRATIVE_LABEL,
+  NON_ENGLISH_CARDINAL_WORD,
   ORDINAL_WORD,
   PART_WORD,
 } from './vocabulary';
@@ -38,6 +39,7 @@ const PATTERNS: [LabelType, RegExp][] = [
     'chapter',
     new RegExp(`^(?:${CHAPTER_WORD} ?(?:the )?${NUMBER}|${NUMBER}\\.? ${CHAPTER_WORD}${WORD_END})`),
   ],
+  ['chapter', new RegExp(`^${CHAPTER_WORD} ${NON_ENGLISH_CARDINAL_WORD}${WORD_END}`)],
   ['chapter', new RegExp(`^(?:第 ?${HAN_NUMBER} ?[章回話话]|제 ?\\d+ ?장)`)],
   [
     'part',

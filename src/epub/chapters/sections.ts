@@ -1,4 +1,5 @@
 import { formatReference } from '../archive/paths';
+import { collapseWhitespace } from '../markup/nodes';
 import type { NavigationEntry } from '../publication/readNavigation';
 import type { BookText, LineRange } from './BookText';
 import { readHeading } from './findHeadings';
@@ -25,6 +26,8 @@ export interface Section extends LineRange {
   children: Section[];
 }
 
+const SPLIT_INITIAL_PATTERN = /^\S \S/;
+
 /** Resolves table of contents entries to lines, in reading order. */
 export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): TocSectionStart[] {
   const starts: TocSectionStart[] = [];
@@ -34,7 +37,7 @@ export function resolveTocEntries(book: BookText, entries: NavigationEntry[]): T
     const next = starts.at(-1);
     const start = target ? book.findLineIndex(target) : next?.start;
     if (start === null || start === undefined) continue;
-    const label = removeCaption(book, start, entry.label).slice(0, MAX_LABEL_LENGTH);
+    const label = repairLabel(book, start, entry.label).slice(0, MAX_LABEL_LENGTH);
     const href = target ? formatReference(target) : (next?.href ?? '');
     starts.push({ start, depth, href, label, labelType: classifyLabel(label) });
   }
@@ -56,12 +59,23 @@ function skipLeadingMatter(book: BookText, start: number): number {
   return start;
 }
 
-/** A generated table of contents copies a heading's text, with the caption of its illustration. */
-function removeCaption(book: BookText, start: number, label: string): string {
-  const hasImage = book.getLine(start).text === '';
-  const heading =
-    hasImage || book.getLine(start).hasCaption || label === '' ? readHeading(book, start) : null;
-  return heading?.label && (heading.hasCaption || label === '') ? heading.label : label;
+/**
+ * A generated table of contents copies a heading's text with the caption of its illustration, and
+ * with a space at each change of markup, as in "P REFACE". The heading itself has neither.
+ */
+function repairLabel(book: BookText, start: number, label: string): string {
+  const heading = readHeading(book, start);
+  if (heading?.label && (heading.hasCaption || label === '')) return heading.label;
+  const text = heading?.label ?? collapseWhitespace(book.getLine(start).text);
+  const isSpacedCopy =
+    label.length > text.length &&
+    SPLIT_INITIAL_PATTERN.test(label) &&
+    foldLabel(label) === foldLabel(text);
+  return isSpacedCopy ? text : label;
+}
+
+function foldLabel(label: string): string {
+  return label.toLowerCase().replaceAll(' ', '');
 }
 
 /** Nests `starts` by depth. Each section ends where the next one that is not inside it starts. */

@@ -37,8 +37,13 @@ export async function subdivideSections(
     const isOversized = book.countCharacters(range) > MAX_CHAPTER_TEXT_LENGTH;
     const isMostOfBook = book.getShare(range) > MAJORITY_SHARE;
     const isUndivided = isMostOfBook && (isOversized || isTocSparse);
-    // A table of contents that ends at "Title page" has the whole book under that label.
-    if (isMatter(section.labelType) && !(isUndivided && substantialSections.length === 0)) continue;
+    // A table of contents that ends at "Preface" has the whole book under that label.
+    const holdsBody =
+      isUndivided &&
+      substantialSections.every(
+        ({ start }) => section.labelType === 'frontMatter' && start < section.start,
+      );
+    if (isMatter(section.labelType) && !holdsBody) continue;
     if (isChapter && !isOversized) continue;
 
     const needsDividing = isOversized || isUndivided;

@@ -41,6 +41,14 @@ it('gives the book’s title to an only chapter that is listed under a line of t
   expect(await listTitles({ title: 'Ash', chapters })).toEqual(['Ash']);
 });
 
+it('takes the heading’s text when the entry has a space after a styled initial', async () => {
+  const documents = [{ href: 'a.xhtml', body: `<h2>A<small>SH</small></h2>${buildParagraph()}` }];
+
+  expect(await listTitles({ documents, toc: [{ title: 'A SH', href: 'a.xhtml' }] })).toEqual([
+    'Ash',
+  ]);
+});
+
 it('calls a bare number a chapter in an English book', async () => {
   expect(await listTitles(describeChapters('I', 'II'))).toEqual(['Chapter I', 'Chapter II']);
 });

@@ -10,6 +10,15 @@ export const CARDINAL_WORD = createGroup(`
   (?:thir|four|fif|six|seven|eigh|nine)teen, (?:twen|thir|for|fif|six|seven|eigh|nine)ty
 `);
 
+/** French, German, Italian and Spanish. Several are also articles, so they count only after "Chapter". */
+export const NON_ENGLISH_CARDINAL_WORD = createGroup(`
+  un, deux, trois, quatre, cinq, sept, huit, neuf, dix, (?:on|dou|trei|quator|quin|sei)ze, vingt, trente,
+  quarante, cinquante, eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, elf, zwölf,
+  \\S*(?:zehn|zig|ßig), uno, due, tre, quattro, cinque, sei, sette, otto, nove, \\w+dici,
+  (?:dici|vent|trent|quarant|cinquant)\\S+, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez,
+  (?:on|do|tre|cator|quin)ce, (?:diec|veint)\\S+, treinta, cuarenta, cincuenta
+`);
+
 export const ORDINAL_WORD = createGroup(`
   first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth,
   \\w+teenth, \\w+tieth, last, premi[eè]re?, seconde, \\w+ième,

@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { useEffect, useState } from 'react';
+
+import { getLocalHour } from '@contracts/localTime';
 
 import type { Clock } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
@@ -7,7 +8,7 @@ import { useServices } from '@/services/ServicesContext';
 const REFRESH_INTERVAL_MS = 60_000;
 
 function getGreeting(clock: Clock): string {
-  const hour = new TZDate(clock.getTime(), clock.getTimezone()).getHours();
+  const hour = getLocalHour(clock.getTime(), clock.getTimezone());
   if (hour < 5 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }

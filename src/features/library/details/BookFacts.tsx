@@ -26,7 +26,7 @@ export function BookFacts({ book, chapters }: { book: Book; chapters: Chapter[] 
       {facts.map(({ name, value }) => (
         <View key={name} accessible className="flex-1 items-center">
           <Text variant="caption">{name}</Text>
-          <Text className="text-center font-medium text-sm">{value}</Text>
+          <Text className="-mx-1 text-center font-medium text-sm">{value}</Text>
         </View>
       ))}
     </View>
