@@ -1,11 +1,11 @@
-import { decodeHTML } from 'entities/decode';
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 
 import { assertWithinLimit } from '../limits';
 import type { TimeSlicer } from '../TimeSlicer';
 import { DOCUMENT_START, restoreAncestors } from './checkpoints';
 import { BLOCK_ELEMENTS, IMPLIED_END_TAGS, VOID_ELEMENTS } from './elementNames';
 import { createElement, type MarkupElement, type MarkupText } from './nodes';
-import { type Tag, type TokenHandler, Tokenizer } from './Tokenizer';
 
 export interface MarkupHandler {
   onElementStart(element: MarkupElement): void;
@@ -13,23 +13,36 @@ export interface MarkupHandler {
   onText(node: MarkupText): void;
 }
 
-const BATCH_LENGTH = 16 * 1024;
-const MAX_TEXT_NODE_LENGTH = BATCH_LENGTH;
+const WRITE_LENGTH = 16 * 1024;
+const MAX_TEXT_NODE_LENGTH = WRITE_LENGTH;
 
 /**
  * Reports the nodes of an XML document with their CFI steps, and tolerates markup that is not well
- * formed, without the repairs of an HTML parser, which would change the steps of valid XHTML. The
- * root is always an `html` element, implied when the source has none.
+ * formed. htmlparser2's own Parser cannot resume mid-document, and its HTML repairs would change
+ * the steps of valid XHTML, so only its tokenizer is used.
+ *
+ * The root is always an `html` element, implied when the source has none. Names are lower-case, and
+ * element names lose their namespace prefix.
  */
-export class MarkupParser implements TokenHandler {
+export class MarkupParser implements TokenizerCallbacks {
   readonly root: MarkupElement;
   currentElement: MarkupElement;
 
-  private readonly tokenizer: Tokenizer;
+  private readonly tokenizer = new Tokenizer(
+    { decodeEntities: false, recognizeSelfClosing: true, recognizeCDATA: true },
+    this,
+  );
   private readonly source: string;
   private readonly baseOffset: number;
   private readonly handler: MarkupHandler;
+  private readonly hasUnclosedTitle: boolean;
+  private writtenLength = 0;
   private isInProlog: boolean;
+  private tagName = '';
+  private tagStart = 0;
+  private attributes: Record<string, string> = {};
+  private attributeName = '';
+  private attributeValue = '';
   private rawText = '';
   private decodedText = '';
   private textStart = -1;
@@ -40,7 +53,8 @@ export class MarkupParser implements TokenHandler {
   constructor(source: string, handler: MarkupHandler, checkpoint = DOCUMENT_START) {
     this.source = source;
     this.handler = handler;
-    this.tokenizer = new Tokenizer(source, this);
+    this.hasUnclosedTitle =
+      source.slice(0, WRITE_LENGTH).includes('<title>') && !source.includes('</title');
     this.baseOffset = checkpoint.sourceOffset;
     this.isInProlog = checkpoint === DOCUMENT_START;
     const openElements = restoreAncestors(checkpoint);
@@ -55,63 +69,106 @@ export class MarkupParser implements TokenHandler {
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     const targetLength = Math.min(sourceOffset - this.baseOffset, this.source.length);
-    const { tokenizer } = this;
-    while (tokenizer.offset < targetLength) {
-      const start = tokenizer.offset;
-      tokenizer.readUntil(Math.min(start + BATCH_LENGTH, targetLength));
-      if (
-        this.rawText.length > MAX_TEXT_NODE_LENGTH &&
-        this.source.slice(start, tokenizer.offset).includes('\n')
-      )
+    while (this.writtenLength < targetLength) {
+      const start = this.writtenLength;
+      this.writtenLength = Math.min(start + WRITE_LENGTH, targetLength);
+      const part = this.source.slice(start, this.writtenLength);
+      this.tokenizer.write(part);
+      if (this.rawText.length > MAX_TEXT_NODE_LENGTH && part.includes('\n'))
         this.flushCompleteLines();
-      onProgress?.(Math.min(tokenizer.offset / targetLength, 1));
+      onProgress?.(this.writtenLength / targetLength);
       await slicer.yieldIfNeeded();
     }
     this.flushText();
   }
 
-  onText(start: number, end: number): void {
+  ontext(start: number, end: number): void {
     if (this.isInProlog) return;
     if (this.textStart < 0) this.textStart = start;
     this.rawText += this.source.slice(start, end);
     this.textEnd = end;
   }
 
-  onCdata(text: string, offset: number): void {
-    if (this.textStart < 0) this.textStart = offset;
+  oncdata(start: number, end: number, delimiterLength: number): void {
+    if (this.textStart < 0) this.textStart = start - '<![CDATA['.length;
     this.decodeRawText();
-    this.decodedText += text;
+    this.decodedText += this.source.slice(start, end - delimiterLength);
   }
 
-  onTag(tag: Tag, offset: number): void {
-    if (tag.type === 'end') this.closeElement(tag.name);
-    else this.openElement(tag, offset);
+  onopentagname(start: number, end: number): void {
+    this.tagName = this.readTagName(start, end);
+    this.tagStart = start - 1;
+    this.attributes = {};
   }
 
-  private openElement({ type, name, attributes }: Tag, offset: number): void {
-    this.isInProlog = false;
-    if (name === 'html') {
-      this.root.attributes = { ...attributes, ...this.root.attributes };
-      return;
-    }
-    this.flushText();
-    const impliedEndTags = IMPLIED_END_TAGS.get(name);
-    if (impliedEndTags) this.closeUnendedSiblings(impliedEndTags);
-
-    const element = createElement(name, attributes, this.currentElement, this.baseOffset + offset);
-    assertWithinLimit('nestingDepth', element.depth);
-    this.currentElement = element;
-    this.characterOffset = 0;
-    this.handler.onElementStart(element);
-    if (type === 'selfClosing' || VOID_ELEMENTS.has(name)) this.closeElementsThrough(element);
+  onattribname(start: number, end: number): void {
+    this.attributeName = this.source.slice(start, end).toLowerCase();
+    this.attributeValue = '';
   }
 
-  private closeElement(name: string): void {
+  onattribdata(start: number, end: number): void {
+    this.attributeValue += this.source.slice(start, end);
+  }
+
+  onattribend(): void {
+    const value = this.attributeValue;
+    this.attributes[this.attributeName] = value.includes('&') ? decodeHTMLAttribute(value) : value;
+  }
+
+  onopentagend(): void {
+    this.openElement(VOID_ELEMENTS.has(this.tagName));
+  }
+
+  onselfclosingtag(): void {
+    this.openElement(true);
+  }
+
+  onclosetag(start: number, end: number): void {
+    const name = this.readTagName(start, end);
     // Text after a premature </body> stays in the body, as in a browser.
     if (name === 'body' || name === 'html') return;
     let element: MarkupElement | null = this.currentElement;
     while (element && element.name !== name) element = element.parent;
     if (element) this.closeElementsThrough(element);
+  }
+
+  /** In a foreign context the tokenizer reads no element as raw text, which would run to the end. */
+  isInForeignContext(): boolean {
+    return this.hasUnclosedTitle;
+  }
+
+  // Entities are decoded per text node, and the remaining tokens are not content.
+  onattribentity(): void {}
+  ontextentity(): void {}
+  oncomment(): void {}
+  ondeclaration(): void {}
+  onprocessinginstruction(): void {}
+  onend(): void {}
+
+  private readTagName(start: number, end: number): string {
+    const name = this.source.slice(start, end).toLowerCase();
+    return name.includes(':') ? name.slice(name.indexOf(':') + 1) : name;
+  }
+
+  private openElement(isEmpty: boolean): void {
+    this.isInProlog = false;
+    if (this.tagName === 'html') {
+      this.root.attributes = { ...this.attributes, ...this.root.attributes };
+      return;
+    }
+    this.flushText();
+    const impliedEndTags = IMPLIED_END_TAGS.get(this.tagName);
+    if (impliedEndTags) this.closeUnendedSiblings(impliedEndTags);
+
+    const parent = this.currentElement;
+    const sourceOffset = this.baseOffset + this.tagStart;
+    const element = createElement(this.tagName, this.attributes, parent, sourceOffset);
+
+    assertWithinLimit('nestingDepth', element.depth);
+    this.currentElement = element;
+    this.characterOffset = 0;
+    this.handler.onElementStart(element);
+    if (isEmpty) this.closeElementsThrough(element);
   }
 
   private closeUnendedSiblings(names: ReadonlySet<string>): void {
