@@ -2,15 +2,14 @@ import { View } from 'react-native';
 
 import type { Book } from '@contracts/book';
 
-import { BookCover } from '@/components/BookCover';
 import { Text } from '@/components/Text';
-import { useCoverUri } from '@/services/useCoverUri';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 
 /** A book's title beside a small cover. */
 export function BookLabel({ book }: { book: Book }) {
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <BookCover title={book.title} author={book.author} uri={useCoverUri(book)} width={26} />
+      <StoredBookCover book={book} width={26} />
       <Text variant="label" numberOfLines={2} className="flex-1">
         {book.title}
       </Text>

@@ -7,13 +7,13 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 import { useReadingPace } from '@/features/stats/useReadingPace';
 import { useChapters } from '@/storage/hooks';
 
 import { openBookDetails, openReader } from './bookRoutes';
 import { CoverBackdrop } from './CoverBackdrop';
 import { findCurrentChapter, formatChapterTimeLeft } from './currentChapter';
-import { LibraryBookCover } from './LibraryBookCover';
 import { getPercentRead, type LibraryEntry } from './libraryEntries';
 import { useScaledWindowWidth } from './useScaledWindowWidth';
 
@@ -67,7 +67,7 @@ export function ContinueReadingCard({ entry }: { entry: LibraryEntry }) {
           onPress={() => openBookDetails(book.id)}
           className="active:opacity-70"
         >
-          <LibraryBookCover book={book} width={isNarrow ? 60 : 88} />
+          <StoredBookCover book={book} width={isNarrow ? 60 : 88} />
         </Pressable>
         <View className="flex-1 gap-3">
           <View className="gap-0.5">

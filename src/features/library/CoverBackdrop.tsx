@@ -6,8 +6,7 @@ import type { Book } from '@contracts/book';
 import { getCoverColor } from '@/components/BookCover';
 import { Gradient } from '@/components/Gradient';
 import { applyOpacity, PALETTES } from '@/components/theme/palettes';
-
-import { useLocalCoverUri } from './LibraryBookCover';
+import { useCoverUris } from '@/features/books/StoredBookCover';
 
 /** Keeps a contrast of 4.5:1 for accent text over a white cover. */
 const SCRIM_OPACITY = 0.72;
@@ -20,7 +19,7 @@ interface CoverBackdropProps {
 
 /** Fills its parent with the book's cover, blurred and darkened. */
 export function CoverBackdrop({ book, isFaded = false }: CoverBackdropProps) {
-  const uri = useLocalCoverUri(book);
+  const { uri } = useCoverUris(book);
   const { background } = PALETTES.dark;
   const scrim = applyOpacity(background, SCRIM_OPACITY);
   return (

@@ -6,7 +6,6 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { Annotation } from '@contracts/annotation';
 import type { Book } from '@contracts/book';
 
-import { BookCover } from '@/components/BookCover';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { formatMinutes } from '@/components/format';
@@ -20,7 +19,7 @@ import {
 } from '@/features/annotations/annotationRecords';
 import { getAnnotationColor } from '@/features/annotations/getAnnotationColor';
 import { NoteSheet } from '@/features/annotations/NoteSheet';
-import { useCoverUri } from '@/services/useCoverUri';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 import { useAccount } from '@/storage/AccountContext';
 import { useBookRecords } from '@/storage/hooks';
 
@@ -64,12 +63,7 @@ export function ClosingScreen({ book, lastPassage, onClose }: ClosingScreenProps
               className="mb-4 rounded-xl"
               style={{ boxShadow: '0 14px 32px rgba(0, 0, 0, 0.3)' }}
             >
-              <BookCover
-                title={book.title}
-                author={book.author}
-                uri={useCoverUri(book)}
-                width={112}
-              />
+              <StoredBookCover book={book} width={112} />
             </View>
             <Text variant="overline" className="text-accent-text">
               You finished

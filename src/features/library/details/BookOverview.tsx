@@ -8,11 +8,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { countRemainingWords, getBodyChapters } from '@/features/books/progress';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 import { useReadingPace } from '@/features/stats/useReadingPace';
 import { useAccount } from '@/storage/AccountContext';
 import { useChapters, useRecord } from '@/storage/hooks';
 
-import { LibraryBookCover } from '../LibraryBookCover';
 import { getPercentRead } from '../libraryEntries';
 
 const MAX_COVER_WIDTH = 148;
@@ -40,7 +40,7 @@ export function BookOverview({ book }: { book: Book }) {
 
   return (
     <View className="flex-row items-end gap-5">
-      <LibraryBookCover book={book} width={Math.min(MAX_COVER_WIDTH, width * COVER_WIDTH_RATIO)} />
+      <StoredBookCover book={book} width={Math.min(MAX_COVER_WIDTH, width * COVER_WIDTH_RATIO)} />
       <View className="flex-1">
         <Text
           variant="title"

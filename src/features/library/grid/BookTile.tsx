@@ -9,10 +9,10 @@ import { formatPercent } from '@/components/format';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 import { useHasBookFile } from '@/storage/hooks';
 
 import { openBookDetails, openReader } from '../bookRoutes';
-import { LibraryBookCover } from '../LibraryBookCover';
 
 interface BookTileProps {
   book: Book;
@@ -34,7 +34,7 @@ export const BookTile = memo(function BookTile({ book, percent, width }: BookTil
         className="active:opacity-70"
       >
         <View>
-          <LibraryBookCover book={book} width={width} />
+          <StoredBookCover book={book} width={width} />
           {!hasFile && (
             <View className="absolute -right-1.5 -top-1.5 rounded-full border border-track bg-surface p-1.5">
               <Icon icon={CloudDownload} size={14} />

@@ -9,9 +9,9 @@ import { Icon } from '@/components/Icon';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { Dialog } from '@/components/overlay/Dialog';
 import { Text } from '@/components/Text';
+import { StoredBookCover } from '@/features/books/StoredBookCover';
 
 import { openReader } from '../bookRoutes';
-import { LibraryBookCover } from '../LibraryBookCover';
 import { isNewBook, type FileOutcome } from './importFiles';
 
 interface ImportReportProps {
@@ -81,7 +81,7 @@ function OutcomeRow({ outcome, onOpen }: { outcome: FileOutcome; onOpen(book: Bo
   const { book, isDuplicate } = outcome;
   return (
     <View className="flex-row items-center gap-3.5 py-2">
-      <LibraryBookCover book={book} width={40} />
+      <StoredBookCover book={book} width={40} />
       <View className="flex-1">
         <Text numberOfLines={1} className="font-medium">
           {book.title}
