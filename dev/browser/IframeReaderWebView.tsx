@@ -30,6 +30,8 @@ export function IframeReaderWebView({ ref, html, backgroundColor, onMessage }: R
       title="Book page"
       sandbox="allow-scripts"
       srcDoc={BRIDGE_SCRIPT + html}
+      // The page receives the arrow keys only while it has the focus.
+      onLoad={({ currentTarget }) => currentTarget.focus()}
       style={{ flex: 1, width: '100%', minHeight: 0, border: 0, backgroundColor }}
     />
   );
