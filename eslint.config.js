@@ -53,6 +53,16 @@ const IMPORT_ZONES = [
   { target: ['app', 'src', 'contracts'], from: 'functions', message: 'It is server code.' },
 ];
 
+/** The type checker, Jest and the browser preview all accept these. */
+const PROPERTIES_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/{.data,.expo,dist,generated}/', 'functions/lib/', 'android/', 'ios/']),
   expoConfig,
@@ -78,6 +88,11 @@ module.exports = defineConfig([
         { name: '__DEV__', message: 'The dev entry hands its stand-ins in through Services.' },
       ],
     },
+  },
+  {
+    files: ['{app,src,contracts}/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES] },
   },
   {
     files: ['src/epub/**', 'contracts/**'],
