@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { IconButton } from './IconButton';
 
 /** Goes back, or to the Library when a link opened the screen directly. */
-export function navigateBack(): void {
+function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
