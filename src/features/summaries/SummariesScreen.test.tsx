@@ -140,7 +140,7 @@ describe('the list', () => {
 
     await pressButton('Show 7 earlier chapters');
 
-    expect(await screen.findByLabelText('Summarise Chapter 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Summarise Chapter 7')).toBeOnTheScreen();
   });
 
   it('unlocks chapters with "Mark read up to here"', async () => {

@@ -1,7 +1,7 @@
 import type { AiErrorCode } from '../aiErrors';
 import type { JobFailure } from './job';
 
-export const CONCURRENT_REQUEST_COUNT = 4;
+const CONCURRENT_REQUEST_COUNT = 4;
 
 /** During an outage, every chapter of a long book would otherwise wait for its own timeout. */
 const MAX_CONSECUTIVE_SERVICE_FAILURE_COUNT = 6;
