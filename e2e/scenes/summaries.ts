@@ -62,6 +62,8 @@ export const scenes: Scene[] = [
       await app.page.mouse.move(200, 400);
       await app.page.mouse.wheel(0, -2_000);
       await capture('summaries-story', { isMain: true });
+      await tapButton(app, 'Read the full recap');
+      await capture('summaries-story-full');
       await tapButton(app, 'Summary of Fire on the Wall');
       await scrollToText(app, 'Open threads');
       await capture('summaries-chapter', { isMain: true });
