@@ -4,7 +4,7 @@ import type { Book } from '@contracts/book';
 
 import { addCatalogueBook } from '@/features/catalogue/catalogueImport';
 import { fetchCataloguePage } from '@/features/catalogue/gutendex';
-import { synchronize } from '@/features/sync/synchronize';
+import { syncAccount } from '@/features/sync/syncAccount';
 import type { Account } from '@/storage/account';
 import type { DeviceValue } from '@/storage/deviceValues';
 
@@ -56,7 +56,7 @@ export async function seedLibrary(account: Account): Promise<void> {
   const { books, deviceValues } = account.storage;
   if (deviceValues.get(IS_SEEDED)) return;
 
-  await synchronize(account);
+  await syncAccount(account);
   const sourceIds = books.getAll().map(({ sourceId }) => Number(sourceId));
   if (sourceIds.length === 0) await seedRecords(account);
   for (const sample of Object.values(SAMPLE_BOOKS)) {

@@ -91,7 +91,7 @@ export function createCollection<T extends AnyRecord>(
     return records;
   }
 
-  async function load(bookId?: string): Promise<void> {
+  async function loadRecords(bookId?: string): Promise<void> {
     if (table.isLoaded(bookId)) return;
     await table.load(bookId);
     notifySubscribers();
@@ -113,11 +113,11 @@ export function createCollection<T extends AnyRecord>(
   }
 
   /** `createEntry` runs once the current version of `record` is in memory. */
-  async function write(
+  async function writeEntry(
     record: AnyRecord,
     createEntry: (current: StoredEntry | undefined) => StoredEntry,
   ): Promise<boolean> {
-    if (!table.isLoaded(record.bookId)) await load(record.bookId);
+    if (!table.isLoaded(record.bookId)) await loadRecords(record.bookId);
     const bookId = getOwningBookId(layout.name, record);
     // A screen or a request can outlive its book, and must not leave records for a later import.
     if (bookId && isBookDeleted(bookId)) return true;
@@ -126,7 +126,7 @@ export function createCollection<T extends AnyRecord>(
   }
 
   function writeEdit(record: T | Tombstone): Promise<boolean> {
-    return write(record, (current) => {
+    return writeEntry(record, (current) => {
       const updatedAt = Math.max(clock.getTime(), (current?.record.updatedAt ?? 0) + 1);
       return { record: { ...record, updatedAt }, isUnsynced: true };
     });
@@ -140,7 +140,7 @@ export function createCollection<T extends AnyRecord>(
     get,
     getAll: () => (allRecords ??= listRecords()),
     getForBook,
-    loadForBook: (bookId) => load(bookId).then(() => getForBook(bookId) ?? []),
+    loadForBook: (bookId) => loadRecords(bookId).then(() => getForBook(bookId) ?? []),
     put,
     update(id, changes) {
       const record = get(id);
@@ -154,13 +154,13 @@ export function createCollection<T extends AnyRecord>(
       return writeEdit({ id, bookId: record.bookId, updatedAt: 0, deleted: true });
     },
     putFromServer: (record) =>
-      write(record, (current) =>
+      writeEntry(record, (current) =>
         current && current.record.updatedAt > record.updatedAt
           ? current
           : { record, isUnsynced: false },
       ),
     replica: {
-      load,
+      load: loadRecords,
       getEntry: table.getEntry,
       setEntry,
       deleteEntry,

@@ -47,26 +47,26 @@ export async function runTransfer(
   const controller = new AbortController();
   const { signal } = controller;
 
-  function publish(transfer: Transfer | undefined): void {
+  function publishTransfer(transfer: Transfer | undefined): void {
     // After a cancellation, `key` may belong to a new transfer.
     if (!signal.aborted) useTransferStore.setState({ [key]: transfer });
   }
 
-  function cancel(): void {
-    publish(undefined);
+  function cancelTransfer(): void {
+    publishTransfer(undefined);
     controller.abort();
   }
 
   function reportProgress(status: TransferPhase, fraction: number, label?: string): void {
-    publish({ status, percent: fraction * 100, label, cancel });
+    publishTransfer({ status, percent: fraction * 100, label, cancel: cancelTransfer });
   }
 
   try {
     reportProgress(firstPhase, 0);
     await task({ signal, reportProgress });
-    publish(undefined);
+    publishTransfer(undefined);
   } catch (error) {
-    publish({ status: 'failed', message: describeImportError(error) });
+    publishTransfer({ status: 'failed', message: describeImportError(error) });
   }
 }
 

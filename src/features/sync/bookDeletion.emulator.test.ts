@@ -14,7 +14,7 @@ import {
   createSessionFields,
 } from '@/storage/testing/testRecords';
 
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import {
   createUserWithDevices,
   requestSummary,
@@ -57,7 +57,7 @@ describe('deleting a book', () => {
     await phone.storage.deviceValues.set(IS_SYNC_ENABLED, isEnabled);
     await removeBookRecords(phone, book.id);
 
-    await synchronize(phone);
+    await syncAccount(phone);
 
     expect(await getBookDocuments(serverUser)).toEqual([]);
   });
@@ -67,10 +67,10 @@ describe('deleting a book', () => {
     for (let index = 0; index < 210; index += 1) {
       phone.storage.annotations.put(createAnnotationFields(book.id));
     }
-    await synchronize(phone);
+    await syncAccount(phone);
     await removeBookRecords(phone, book.id);
 
-    await synchronize(phone);
+    await syncAccount(phone);
 
     expect(await getBookDocuments(serverUser)).toEqual([]);
   });
@@ -79,7 +79,7 @@ describe('deleting a book', () => {
     const { phone, openDevice, book } = await createDevicesWithFinishedBook();
     const otherBook = await addTestBook(phone, { title: 'Persuasion' });
     await phone.storage.annotations.put(createAnnotationFields(otherBook.id));
-    await synchronize(phone);
+    await syncAccount(phone);
     await removeBookRecords(phone, book.id);
     const newDevice = await openDevice();
 
@@ -132,12 +132,12 @@ describe('deleting a book', () => {
   it('is not undone by a device that kept using the book', async () => {
     const { serverUser, phone, tablet, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
-    await synchronize(phone);
+    await syncAccount(phone);
     await tablet.storage.books.update(book.id, { status: 'reading' });
     await tablet.storage.annotations.put(createAnnotationFields(book.id));
     await requestSummary(tablet, book.id);
 
-    await synchronize(tablet);
+    await syncAccount(tablet);
 
     expect(await getBookDocuments(serverUser)).toEqual([]);
   });
@@ -145,10 +145,10 @@ describe('deleting a book', () => {
   it('is not undone by a response that was already on its way', async () => {
     const { phone, tablet, book } = await createDevicesWithFinishedBook();
     await tablet.storage.books.update(book.id, { status: 'reading' });
-    await synchronize(tablet);
+    await syncAccount(tablet);
     runDuringNextRequest(phone, () => removeBookRecords(phone, book.id));
 
-    await synchronize(phone);
+    await syncAccount(phone);
 
     expect(phone.storage.books.getAll()).toEqual([]);
   });
@@ -171,7 +171,7 @@ describe('importing a deleted book again', () => {
     const { phone, tablet, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
     await synchronizeWithLostResponse(phone);
-    await synchronize(tablet);
+    await syncAccount(tablet);
     await addTestBook(tablet);
 
     await synchronizeInOrder(tablet, phone);

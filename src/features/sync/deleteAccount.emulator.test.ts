@@ -12,7 +12,7 @@ import { markUserDeleted } from '../../../functions/src/firestore/userTransactio
 import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecords';
 import { deleteAccount } from './deleteAccount';
 import { eraseDeletedAccounts } from './localAccounts';
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import { createUserWithDevices, requestSummary, runDuringNextRequest } from './testing/testDevices';
 
 async function createUserWithData() {
@@ -21,7 +21,7 @@ async function createUserWithData() {
   const book = await addTestBook(phone);
   await phone.services.bookStore.put(`${book.fileKey}/cover.png`, new Uint8Array(1));
   await phone.storage.annotations.put(createAnnotationFields(book.id));
-  await synchronize(phone);
+  await syncAccount(phone);
   await requestSummary(phone, book.id);
   return { ...devices, book, userId: phone.user.id };
 }
@@ -99,7 +99,7 @@ it('lets no other signed-in device upload anything', async () => {
   await addTestBook(tablet, { title: 'Persuasion' });
   await deleteAccount(phone);
 
-  await expect(synchronize(tablet)).rejects.toMatchObject({ code: 'accountDeleted' });
+  await expect(syncAccount(tablet)).rejects.toMatchObject({ code: 'accountDeleted' });
 
   expect(await readUserDocuments(userId)).toEqual({});
 });
@@ -119,7 +119,7 @@ it('stores nothing locally from a response that arrives after the purge', async 
   const { tablet } = await createUserWithData();
   runDuringNextRequest(tablet, () => deleteAccount(tablet));
 
-  await Promise.allSettled([synchronize(tablet)]);
+  await Promise.allSettled([syncAccount(tablet)]);
 
   expect(tablet.services.keyValueStore.entries.size).toBe(0);
 });

@@ -12,7 +12,7 @@ import {
 } from '@/storage/testing/testRecords';
 
 import { synchronizeRecords } from '../../../functions/src/sync/synchronizeRecords';
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import { createRandom } from './testing/createRandom';
 import { readState } from './testing/runSimulation';
 import { SIMULATION_SEEDS } from './testing/simulationSeeds';
@@ -66,12 +66,12 @@ it.each(SIMULATION_SEEDS)(
       await changeBook(devices[deviceIndex], random);
       if (random.isDue(0.05)) devices[deviceIndex] = await restartAccount(devices[deviceIndex]);
       if (!random.isDue(0.2)) continue;
-      await synchronize(devices[deviceIndex]).catch((error) => expect(error).toBe(LOST_RESPONSE));
+      await syncAccount(devices[deviceIndex]).catch((error) => expect(error).toBe(LOST_RESPONSE));
     }
     hasFaults = false;
     // A new device holds exactly what the server holds.
     await addDevice(0);
-    for (const device of [...devices, ...devices]) await synchronize(device);
+    for (const device of [...devices, ...devices]) await syncAccount(device);
 
     const bookIds = FILE_HASHES.map((fileHash) => getBookId(user.id, fileHash));
     const states = await Promise.all(devices.map((device) => readState(device, bookIds)));

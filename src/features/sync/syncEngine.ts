@@ -8,7 +8,7 @@ import { IS_SYNC_ENABLED } from '@/storage/deviceSettings';
 import type { DeviceValue } from '@/storage/deviceValues';
 
 import { deleteAccount, isAccountDeletedError } from './deleteAccount';
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import { isCurrentVersion, type RejectedRecords } from './uploads';
 
 export const EDIT_DELAY_MS = 2_000;
@@ -73,7 +73,7 @@ export function createSyncEngine(account: Account): SyncEngine {
     const { signal } = abortController;
     const isEnabled = storage.deviceValues.get(IS_SYNC_ENABLED);
     try {
-      await synchronize(account, { rejectedRecords, signal });
+      await syncAccount(account, { rejectedRecords, signal });
     } catch (error) {
       // Completes a deletion that failed part-way, or that another device started.
       if (isAccountDeletedError(error)) return deleteAccount(account);

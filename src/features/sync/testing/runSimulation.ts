@@ -15,7 +15,7 @@ import {
 } from '@/storage/testing/testRecords';
 
 import { synchronizeRecords } from '../../../../functions/src/sync/synchronizeRecords';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 import { createRandom } from './createRandom';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -127,7 +127,7 @@ export async function runSimulation({ seed, editCount }) {
   }
 
   async function synchronizeAll() {
-    for (const device of [...devices, ...devices]) await synchronize(device);
+    for (const device of [...devices, ...devices]) await syncAccount(device);
   }
 
   for (const [deviceIndex, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
@@ -147,7 +147,7 @@ export async function runSimulation({ seed, editCount }) {
       devices[deviceIndex] = await restartAccount(devices[deviceIndex]);
     }
     if (random.isDue(PROBABILITIES.sync)) {
-      await synchronize(devices[deviceIndex]).catch((error) => {
+      await syncAccount(devices[deviceIndex]).catch((error) => {
         if (!(error instanceof NetworkFault)) throw error;
       });
     }

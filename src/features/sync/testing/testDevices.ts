@@ -4,7 +4,7 @@ import { createFakeClock } from '@dev/fakes/createFakeClock';
 import { openTestAccount } from '@/storage/testing/openTestAccount';
 
 import { createTestUser, functionsBaseUrl } from '../../../../functions/testing/emulators';
-import { synchronize } from '../synchronize';
+import { syncAccount } from '../syncAccount';
 
 /** A clock that advances a second on every reading, so that no two edits tie. */
 function createTickingClock() {
@@ -33,7 +33,7 @@ export async function createUserWithDevices() {
 }
 
 export async function synchronizeInOrder(...devices) {
-  for (const device of devices) await synchronize(device);
+  for (const device of devices) await syncAccount(device);
 }
 
 /** Runs `action` after the server has handled the next request, before the device sees the response. */
@@ -49,7 +49,7 @@ export function runDuringNextRequest(device, action) {
 
 export async function synchronizeWithLostResponse(device) {
   runDuringNextRequest(device, () => Promise.reject(new Error('Response lost')));
-  await expect(synchronize(device)).rejects.toThrow('Response lost');
+  await expect(syncAccount(device)).rejects.toThrow('Response lost');
 }
 
 export function requestSummary(device, bookId) {

@@ -12,7 +12,7 @@ import {
   createSessionFields,
 } from '@/storage/testing/testRecords';
 
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import {
   createUserWithDevices,
   requestSummary,
@@ -54,7 +54,7 @@ describe('a second device', () => {
     const insight = await phone.callFunction('insights', request);
     const callFunction = jest.spyOn(tablet, 'callFunction');
 
-    await synchronize(tablet);
+    await syncAccount(tablet);
 
     expect(await tablet.storage.summaries.loadForBook(book.id)).toEqual([summary]);
     expect(await tablet.storage.insights.loadForBook(book.id)).toEqual([insight]);
@@ -136,7 +136,7 @@ describe('conflicts', () => {
     const { serverUser, phone, highlight } = await createDevicesWithHighlight();
     await phone.storage.annotations.remove(highlight.id);
 
-    await synchronize(phone);
+    await syncAccount(phone);
 
     expect(JSON.stringify(await serverUser.getDocuments('annotations'))).not.toContain('Emma');
   });
@@ -155,7 +155,7 @@ describe('conflicts', () => {
   it('lets a later edit win over one from a clock that is years ahead', async () => {
     const { tablet, openDevice, highlight } = await createDevicesWithHighlight();
     const fastDevice = await openDevice({ clock: createFakeClock('2099-01-01') });
-    await synchronize(fastDevice);
+    await syncAccount(fastDevice);
     await fastDevice.storage.annotations.update(highlight.id, { color: 'blue' });
     await synchronizeInOrder(fastDevice, tablet);
     await tablet.storage.annotations.update(highlight.id, { color: 'pink' });
@@ -170,7 +170,7 @@ describe('conflicts', () => {
   it('lets an edit from a clock that is years behind win over the version it was made on', async () => {
     const { phone, openDevice, highlight } = await createDevicesWithHighlight();
     const slowDevice = await openDevice({ clock: createFakeClock('2001-01-01') });
-    await synchronize(slowDevice);
+    await syncAccount(slowDevice);
     await slowDevice.storage.annotations.update(highlight.id, { color: 'green' });
 
     await synchronizeInOrder(slowDevice, phone);
@@ -182,7 +182,7 @@ describe('conflicts', () => {
     const { phone, tablet, highlight } = await createDevicesWithHighlight();
     await phone.storage.annotations.update(highlight.id, { color: 'blue' });
     await synchronizeWithLostResponse(phone);
-    await synchronize(tablet);
+    await syncAccount(tablet);
     await tablet.storage.annotations.update(highlight.id, { color: 'pink' });
 
     await synchronizeInOrder(tablet, phone);
@@ -209,7 +209,7 @@ describe('transfer', () => {
     const tablet = await restartAccount((await createDevicesWithHighlight()).tablet);
     const callFunction = jest.spyOn(tablet, 'callFunction');
 
-    await synchronize(tablet);
+    await syncAccount(tablet);
 
     expect(callFunction.mock.calls.map(([, request]) => request.uploads)).toEqual([[]]);
     expect((await callFunction.mock.results[0].value).downloads).toEqual([]);
@@ -222,7 +222,7 @@ describe('transfer', () => {
     entries.set(pageKey, '{"record":');
     const restartedPhone = await restartAccount(phone);
 
-    await synchronize(restartedPhone);
+    await syncAccount(restartedPhone);
 
     expect(restartedPhone.storage.annotations.getAll()).toMatchObject([highlight]);
   });

@@ -60,7 +60,7 @@ async function applyResponse(
  * Exchanges batches until neither side has anything left. With sync off it sends book deletions
  * only and downloads nothing. Any failure leaves a state from which the next call continues.
  */
-export async function synchronize(
+export async function syncAccount(
   account: Account,
   { rejectedRecords = new Map(), signal }: SyncOptions = {},
 ): Promise<void> {
