@@ -1,4 +1,5 @@
 import { setUpPreview } from './support/setUpPreview';
+import { waitUntil } from './support/waitUntil';
 
 const openApp = setUpPreview();
 
@@ -72,7 +73,9 @@ test('acceptance check 12: Delete my data signs out, and signing back in shows a
   await syncNow(phone);
   await openTab(phone, 'Library');
 
-  expect(await phone.page.getByText(/Your library is empty/).isVisible()).toBe(true);
+  const emptyMessage = phone.page.getByText(/Your library is empty/);
+  await emptyMessage.waitFor();
+  expect(await emptyMessage.isVisible()).toBe(true);
 });
 
 test('a second device that is launched after Delete my data erases its copy', async () => {
@@ -84,7 +87,9 @@ test('a second device that is launched after Delete my data erases its copy', as
   await phone.reload();
 
   await phone.page.getByRole('button', { name: 'Continue with Google' }).waitFor();
-  await phone.page.waitForFunction(() => hitherto.services.bookStore.getKeys().length === 0);
-  const keys = await phone.page.evaluate(() => hitherto.services.keyValueStore.getAllKeys());
-  expect(keys).toEqual([]);
+  const getRecordKeys = () =>
+    phone.page.evaluate(() => hitherto.services.keyValueStore.getAllKeys());
+  // The erasure removes the records last.
+  await waitUntil(async () => (await getRecordKeys()).length === 0);
+  expect(await phone.page.evaluate(() => hitherto.services.bookStore.getKeys())).toEqual([]);
 });
