@@ -4,7 +4,7 @@ import type { Account } from './account';
 import type { DeviceValue } from './deviceValues';
 
 /** A book's record syncs and its file does not, so each device lists the files that it holds. */
-export const BOOK_IDS_WITH_FILE: DeviceValue<string[]> = {
+const BOOK_IDS_WITH_FILE: DeviceValue<string[]> = {
   name: 'bookIdsWithFile',
   schema: z.array(z.string()),
   defaultValue: [],
