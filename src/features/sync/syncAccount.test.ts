@@ -12,7 +12,7 @@ import {
   createPositionFields,
 } from '@/storage/testing/testRecords';
 
-import { synchronize } from './synchronize';
+import { syncAccount } from './syncAccount';
 import { acceptUploads } from './testing/acceptUploads';
 import { MAX_BOOK_DELETIONS_PER_BATCH } from './uploads';
 
@@ -29,12 +29,12 @@ function openAccountWithServer(responseFields = {}) {
 async function measurePageTurnSync(bookCount) {
   const account = await openAccountWithServer();
   const [book] = await addLargeLibrary(account, bookCount);
-  await synchronize(account);
+  await syncAccount(account);
   account.callFunction.mockClear();
   const multiSet = jest.spyOn(account.services.keyValueStore, 'multiSet');
 
   await account.storage.positions.put(createPositionFields(book.id, { percentBook: 11 }));
-  await synchronize(account);
+  await syncAccount(account);
 
   return {
     sentLength: JSON.stringify(account.callFunction.mock.calls).length,
@@ -52,7 +52,7 @@ it('splits large records across requests', async () => {
     await addTestBook(account, { title: `Book ${index}`, chapterCount: 365 });
   }
 
-  await synchronize(account);
+  await syncAccount(account);
 
   const lengths = account.callFunction.mock.calls.map((call) => JSON.stringify(call).length);
   expect(lengths.length).toBeGreaterThan(2);
@@ -64,7 +64,7 @@ it('splits many book deletions across requests', async () => {
   const books = await addLargeLibrary(account, MAX_BOOK_DELETIONS_PER_BATCH + 1);
   for (const book of books) await removeBookRecords(account, book.id);
 
-  await synchronize(account);
+  await syncAccount(account);
 
   const deletionCounts = account.callFunction.mock.calls.map(
     ([, { uploads }]) => uploads.filter(({ collection }) => collection === 'bookDeletions').length,
@@ -77,7 +77,7 @@ it('stores the valid downloads of a page that holds an invalid one', async () =>
   const downloads = records.map((record) => ({ collection: 'annotations', record }));
   const account = await openAccountWithServer({ downloads });
 
-  await synchronize(account);
+  await syncAccount(account);
 
   expect(account.storage.annotations.getAll()).toEqual([highlight]);
 });
@@ -89,7 +89,7 @@ it('notifies a subscriber once for a page of downloads', async () => {
   const onChange = jest.fn();
   account.storage.annotations.store.subscribe(onChange);
 
-  await synchronize(account);
+  await syncAccount(account);
 
   expect(onChange).toHaveBeenCalledTimes(1);
 });
@@ -100,7 +100,7 @@ it('keeps its cursor when the downloads cannot be written', async () => {
   await account.storage.writeQueue.flush();
   jest.spyOn(account.services.keyValueStore, 'multiSet').mockRejectedValue(new Error('Full'));
 
-  await expect(synchronize(account)).rejects.toThrow('could not be written');
+  await expect(syncAccount(account)).rejects.toThrow('could not be written');
 
   expect(account.storage.deviceValues.get(SYNC_CURSOR)).toEqual({});
   await account.storage.writeQueue.close();
@@ -111,7 +111,7 @@ it('uploads work from before a sign-out at the next sign-in', async () => {
   await addTestBook(signedOutAccount);
   const account = await restartAccount(signedOutAccount);
 
-  await synchronize(account);
+  await syncAccount(account);
 
   const [[, { uploads }]] = account.callFunction.mock.calls;
   expect(uploads.map(({ collection }) => collection)).toEqual([
