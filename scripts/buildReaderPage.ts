@@ -25,17 +25,18 @@ function bundleFile(fileName: string): string {
   return outputFiles.map((file) => file.text).join('');
 }
 
-/** A template is inert, so a face costs no time to decode until text needs it. */
-function renderFontTemplates(font: string, packageName: string): string[] {
+function readFaces(font: string, packageName: string) {
   const packageDirectory = path.join(ROOT_DIRECTORY, 'node_modules/@fontsource', packageName);
   const css = FONT_STYLESHEETS.map((name) =>
     readFileSync(path.join(packageDirectory, name), 'utf8'),
   ).join('');
-  return [...css.matchAll(FONT_FACE_PATTERN)].map(([, fileName = '', weight, style, range]) => {
-    const base64 = readFileSync(path.join(packageDirectory, 'files', fileName), 'base64');
-    const descriptors = `data-style="${style}" data-weight="${weight}" data-unicode-range="${range?.replaceAll(' ', '')}"`;
-    return `<template data-font="${font}" ${descriptors}>${base64}</template>`;
-  });
+  return [...css.matchAll(FONT_FACE_PATTERN)].map(([, fileName = '', weight, style, range]) => ({
+    font,
+    style,
+    weight,
+    unicodeRange: range?.replaceAll(' ', ''),
+    base64: readFileSync(path.join(packageDirectory, 'files', fileName), 'base64'),
+  }));
 }
 
 const script = bundleFile('main.ts');
@@ -47,11 +48,10 @@ const contentSecurityPolicy = [
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');
-const fontTemplates = Object.entries(FONT_PACKAGES).flatMap(([font, packageName]) =>
-  renderFontTemplates(font, packageName),
+const faces = Object.entries(FONT_PACKAGES).flatMap(([font, packageName]) =>
+  readFaces(font, packageName),
 );
 
-// The fonts follow the script, so they are parsed while the host answers `ready`.
 const html = `<!doctype html>
 <html lang="en-GB">
 <head>
@@ -61,11 +61,11 @@ const html = `<!doctype html>
 <meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
 <style>${bundleFile('styles/page.css')}</style>
 </head>
-<body><script>${script}</script>${fontTemplates.join('')}</body>
+<body><script>${script}</script></body>
 </html>`;
 
 // The rename is atomic, so a running Metro or Jest never reads a partial file.
 const temporaryPath = `${OUTPUT_PATH}.${process.pid}`;
 mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-writeFileSync(temporaryPath, JSON.stringify({ html }));
+writeFileSync(temporaryPath, JSON.stringify({ html, faces }));
 renameSync(temporaryPath, OUTPUT_PATH);

@@ -66,6 +66,17 @@ describe('themes', () => {
     },
   );
 
+  test('loads the Cyrillic face of a font that is chosen after the chapter is shown', async () => {
+    const reader = await openBook(describeBook('<p>Капитанская дочка</p>'));
+    await reader.setAppearance({ font: 'inter' });
+    const unicodeRanges = await reader.page.evaluate(() =>
+      [...document.fonts]
+        .filter(({ family }) => family.includes('inter'))
+        .map(({ unicodeRange }) => unicodeRange),
+    );
+    expect(unicodeRanges).toContainEqual(expect.stringContaining('U+400-45F'));
+  });
+
   test("hyphenates by the chapter's language", async () => {
     const reader = await openBook({ ...describeBook(FILLER), language: 'de' });
     const paragraph = reader.page.locator('p:lang(de)').first();

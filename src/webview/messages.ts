@@ -42,6 +42,19 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
       highlights: z.record(highlightColorSchema, z.string()),
     }),
   }),
+  /** Precedes the `addChapter` or `setAppearance` whose text and font need these faces. */
+  z.object({
+    type: z.literal('addFaces'),
+    faces: z.array(
+      z.object({
+        font: z.string(),
+        style: z.string(),
+        weight: z.string(),
+        unicodeRange: z.string(),
+        base64: z.string(),
+      }),
+    ),
+  }),
   /** Hands over a chapter without showing it. The page keeps the current chapter and its neighbours. */
   z.object({
     type: z.literal('addChapter'),
@@ -81,33 +94,42 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
 export type HostMessage = z.infer<typeof hostMessageSchema>;
 export type HostMessageOf<Type extends HostMessage['type']> = Extract<HostMessage, { type: Type }>;
 export type Highlight = HostMessageOf<'setHighlights'>['highlights'][number];
+export type Face = HostMessageOf<'addFaces'>['faces'][number];
 export type TurnDirection = z.infer<typeof turnDirectionSchema>;
 export type Rect = z.infer<typeof rectSchema>;
 
-export const pageMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('ready') }),
-  /**
-   * `forward` and `backward` are page turns, which can enter a neighbouring chapter. `jump` answers
-   * `goTo`. `layout` follows a change of appearance, size or images, and is not navigation.
-   */
-  z.object({
-    type: z.literal('pageChanged'),
-    cause: z.enum(['forward', 'backward', 'jump', 'layout']),
-    chapterIndex,
-    pageIndex: indexSchema,
-    pageCount: z.int().check(z.positive()),
-    visibleRange: textRangeSchema,
-  }),
-  /** A page turn found no added chapter in `direction`. */
-  z.object({ type: z.literal('edgeReached'), direction: turnDirectionSchema }),
-  z.object({ type: z.literal('imagesRequested'), imagePaths: z.array(z.string()) }),
-  z.object({ type: z.literal('touched') }),
-  z.object({ type: z.literal('centerTapped') }),
-  z.object({ type: z.literal('selected'), chapterIndex, range: textRangeSchema, rect: rectSchema }),
-  z.object({ type: z.literal('selectionCleared') }),
-  z.object({ type: z.literal('highlightTapped'), id: z.string(), rect: rectSchema }),
-  z.object({ type: z.literal('linkTapped'), href: z.string(), isNoteReference: z.boolean() }),
-  z.object({ type: z.literal('questionTapped') }),
-]);
+/** Lazy, because only the host parses with it and the page would construct it before first text. */
+export const pageMessageSchema = z.lazy(() =>
+  z.discriminatedUnion('type', [
+    z.object({ type: z.literal('ready') }),
+    /**
+     * `forward` and `backward` are page turns, which can enter a neighbouring chapter. `jump` answers
+     * `goTo`. `layout` follows a change of appearance, size or images, and is not navigation.
+     */
+    z.object({
+      type: z.literal('pageChanged'),
+      cause: z.enum(['forward', 'backward', 'jump', 'layout']),
+      chapterIndex,
+      pageIndex: indexSchema,
+      pageCount: z.int().check(z.positive()),
+      visibleRange: textRangeSchema,
+    }),
+    /** A page turn found no added chapter in `direction`. */
+    z.object({ type: z.literal('edgeReached'), direction: turnDirectionSchema }),
+    z.object({ type: z.literal('imagesRequested'), imagePaths: z.array(z.string()) }),
+    z.object({ type: z.literal('touched') }),
+    z.object({ type: z.literal('centerTapped') }),
+    z.object({
+      type: z.literal('selected'),
+      chapterIndex,
+      range: textRangeSchema,
+      rect: rectSchema,
+    }),
+    z.object({ type: z.literal('selectionCleared') }),
+    z.object({ type: z.literal('highlightTapped'), id: z.string(), rect: rectSchema }),
+    z.object({ type: z.literal('linkTapped'), href: z.string(), isNoteReference: z.boolean() }),
+    z.object({ type: z.literal('questionTapped') }),
+  ]),
+);
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 export type PageMessageOf<Type extends PageMessage['type']> = Extract<PageMessage, { type: Type }>;

@@ -11,9 +11,11 @@ const LEFT_EDGE = { x: 15 };
 const RIGHT_EDGE = { x: 375 };
 
 async function dragFinger(reader, startX, endX, { restMs = 0 } = {}) {
-  await reader.touch('touchStart', { x: startX });
-  await reader.touch('touchMove', { x: (startX + endX) / 2, elapsedMs: restMs + 20 });
-  await reader.touch('touchMove', { x: endX, elapsedMs: restMs + 40 });
+  await reader.touch(
+    { type: 'touchStart', x: startX },
+    { type: 'touchMove', x: (startX + endX) / 2, elapsedMs: restMs + 20 },
+  );
+  await reader.touch({ type: 'touchMove', x: endX, elapsedMs: restMs + 40 });
 }
 
 async function getTextLeft(reader, text) {
@@ -79,7 +81,7 @@ describe('swipes', () => {
   test('turns on a short flick', async () => {
     const reader = await openBook(BOOK);
     await dragFinger(reader, 300, 240);
-    await reader.touch('touchEnd', { elapsedMs: 50 });
+    await reader.touch({ type: 'touchEnd', elapsedMs: 50 });
     expect(await reader.getPosition()).toMatchObject({ cause: 'forward', pageIndex: 1 });
   });
 
@@ -87,14 +89,14 @@ describe('swipes', () => {
     const reader = await openBook(BOOK);
     const restingLeft = await getTextLeft(reader, 'Entry 1 of');
     await dragFinger(reader, 300, 240);
-    await reader.touch('touchEnd', { elapsedMs: 900 });
+    await reader.touch({ type: 'touchEnd', elapsedMs: 900 });
     expect(await getTextLeft(reader, 'Entry 1 of')).toBe(restingLeft);
   });
 
   test('does not turn when the finger moves after a long press', async () => {
     const reader = await openBook(BOOK);
     await dragFinger(reader, 340, 40, { restMs: 600 });
-    await reader.touch('touchEnd', { elapsedMs: 650 });
+    await reader.touch({ type: 'touchEnd', elapsedMs: 650 });
     expect(await reader.getPosition()).toMatchObject({ cause: 'jump', pageIndex: 0 });
   });
 
@@ -102,7 +104,7 @@ describe('swipes', () => {
     const reader = await openBook(BOOK);
     await reader.selectRange(reader.findRange('harbour log'));
     await dragFinger(reader, 340, 40);
-    await reader.touch('touchEnd', { elapsedMs: 50 });
+    await reader.touch({ type: 'touchEnd', elapsedMs: 50 });
     expect(await reader.getPosition()).toMatchObject({ cause: 'jump', pageIndex: 0 });
   });
 

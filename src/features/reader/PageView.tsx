@@ -6,7 +6,6 @@ import { usePreferences } from '@/storage/hooks';
 import { buildReaderHtml } from '@/webview/buildReaderHtml';
 import { pageMessageSchema, type PageMessage } from '@/webview/messages';
 
-import { createAppearanceMessage } from './createAppearanceMessage';
 import type { ReaderController } from './navigation/readerController';
 
 interface PageViewProps {
@@ -16,7 +15,7 @@ interface PageViewProps {
 
 /** The WebView, kept in the reader's appearance and restarted when the system ends its process. */
 export function PageView({
-  controller: { attachWebView, postMessage, handleMessage },
+  controller: { attachWebView, setAppearance, handleMessage },
   onMessage,
 }: PageViewProps) {
   const { ReaderWebView } = useServices();
@@ -24,17 +23,14 @@ export function PageView({
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    postMessage(createAppearanceMessage({ theme, font, fontSize, lineHeight }));
-  }, [postMessage, theme, font, fontSize, lineHeight]);
+    setAppearance({ theme, font, fontSize, lineHeight });
+  }, [setAppearance, theme, font, fontSize, lineHeight]);
 
   function receiveMessage(json: string) {
     const { data: message, error } = pageMessageSchema.safeParse(JSON.parse(json));
     // An exception in a native event handler would close the app.
     if (!message) return console.error(error);
     handleMessage(message);
-    // This precedes the chapter, which the controller sends asynchronously.
-    if (message.type === 'ready')
-      postMessage(createAppearanceMessage({ theme, font, fontSize, lineHeight }));
     onMessage(message);
   }
 

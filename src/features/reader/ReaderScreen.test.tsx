@@ -91,6 +91,15 @@ describe('navigation', () => {
     await reader.waitForPosition({ chapterIndex: 1, pageIndex: 3 });
   });
 
+  test('sends the font to a restarted WebView once, before its first chapter', async () => {
+    const reader = await renderReader();
+    reader.page.hostMessages.length = 0;
+    await reader.terminateProcess();
+    await reader.turnPages(PAGE_COUNT);
+    const types = reader.page.hostMessages.map(({ type }) => type);
+    expect(types.lastIndexOf('addFaces')).toBe(types.indexOf('addChapter') - 1);
+  });
+
   test('ticks read chapters and marks the current one in the contents', async () => {
     const reader = await renderReader();
     await reader.turnPages(PAGE_COUNT);

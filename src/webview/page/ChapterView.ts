@@ -7,7 +7,8 @@ import { createElement } from './dom';
 import { keepDropCapsWithText } from './dropCaps';
 import { fitWideContent } from './fitContent';
 import { MarkLayer } from './MarkLayer';
-import { PageMap } from './PageMap';
+import { type Anchor, PageMap } from './PageMap';
+import { hideBlocksAfter, showAllBlocks } from './partialLayout';
 import { createQuestion } from './question';
 
 const SLIDE_TIMING = { duration: 280, easing: 'cubic-bezier(0.2, 0.75, 0.25, 1)' };
@@ -60,21 +61,27 @@ export class ChapterView {
   /** Lays the chapter out if no layout is current. */
   get pages(): PageMap {
     if (!this.pageMap) {
-      this.element.hidden = false;
-      fitWideContent(this.content, this.isVertical);
-      if (!this.isVertical) keepDropCapsWithText(this.content);
-      const { items, text } = this.index;
-      const end = text.length;
-      const footerItems = [...this.footer.children].map((node) => ({
-        node,
-        nodeOffset: end,
-        start: end,
-        end,
-      }));
-      this.pageMap = new PageMap(this.grid, [...items, ...footerItems], end);
-      this.marks.drawHighlights(this.highlights);
+      showAllBlocks(this.content);
+      this.pageMap = this.measurePages();
     }
     return this.pageMap;
+  }
+
+  /**
+   * Shows the page that holds `anchor` and returns its index, with no layout of the blocks that
+   * start more than `maxPageLength` characters later. The next use of `pages` lays those out.
+   */
+  previewPage(anchor: Anchor, maxPageLength: number, shift: number): number {
+    const endOffset = this.getAnchorOffset(anchor) + maxPageLength;
+    const lastItem = this.index.items.find(({ end }) => end > endOffset);
+    showAllBlocks(this.content);
+    if (lastItem) hideBlocksAfter(lastItem.node, this.content);
+
+    this.pageMap = this.measurePages();
+    const pageIndex = this.pageMap.findPage(anchor);
+    this.placePage(pageIndex, shift);
+    this.invalidateLayout();
+    return pageIndex;
   }
 
   /** Hides a chapter that is not current, so the browser does not lay it out until it is needed. */
@@ -110,6 +117,29 @@ export class ChapterView {
     document.adoptedStyleSheets = document.adoptedStyleSheets.filter(
       (sheet) => sheet !== this.styleSheet,
     );
+  }
+
+  private getAnchorOffset(anchor: Anchor): number {
+    if (typeof anchor === 'number') return anchor;
+    if (anchor === 'start') return 0;
+    return this.index.items.find(({ node }) => node === anchor)?.start ?? Infinity;
+  }
+
+  private measurePages(): PageMap {
+    this.element.hidden = false;
+    fitWideContent(this.content, this.isVertical);
+    if (!this.isVertical) keepDropCapsWithText(this.content);
+    const { items, text } = this.index;
+    const end = text.length;
+    const footerItems = [...this.footer.children].map((node) => ({
+      node,
+      nodeOffset: end,
+      start: end,
+      end,
+    }));
+    const pageMap = new PageMap(this.grid, [...items, ...footerItems], end);
+    this.marks.drawHighlights(this.highlights);
+    return pageMap;
   }
 
   private getTransform(pageIndex: number, shift: number): string {

@@ -12,10 +12,14 @@ interface MeasuredItem extends ContentItem {
   lastColumn: number;
 }
 
+/** Shared, because the document tracks every range until it is garbage collected. */
+const itemRange = new Range();
+
 function measureItem({ node, nodeOffset, start, end }: ContentItem): DOMRect {
-  const target =
-    node instanceof Text ? createTextRange(node, start - nodeOffset, end - nodeOffset) : node;
-  return target.getBoundingClientRect();
+  if (node instanceof Element) return node.getBoundingClientRect();
+  itemRange.setStart(node, start - nodeOffset);
+  itemRange.setEnd(node, end - nodeOffset);
+  return itemRange.getBoundingClientRect();
 }
 
 /** A space can lie at the end of one page in one layout, and at the start of the next in another. */

@@ -34,6 +34,8 @@ export class Paginator {
   jumpTo(view: ChapterView, anchor: Anchor): void {
     // A chapter that is not adjacent, or rests on the wrong side, must not stay visible.
     const otherViews = [...this.views.values()].filter((otherView) => otherView !== view);
+    // Removing `inert` after the layout would recompute the style of the whole chapter.
+    view.element.inert = false;
     const pageIndex = view.pages.findPage(anchor);
     this.setPosition({ view, pageIndex }, anchor);
     for (const otherView of otherViews) otherView.invalidateLayout();
@@ -48,6 +50,13 @@ export class Paginator {
     this.position.pageIndex = view.pages.findPage(anchor);
     view.placePage(this.position.pageIndex, this.dragShift);
     this.reportPage('layout');
+  }
+
+  /** Shows the anchor's page sooner than `restoreAnchor`, which has to follow and reports it. */
+  previewAnchor(maxPageLength: number): void {
+    if (!this.position) return;
+    const { view, anchor } = this.position;
+    this.position.pageIndex = view.previewPage(anchor, maxPageLength, this.dragShift);
   }
 
   /** Lays out the neighbouring chapter in `direction`, and places it just outside the viewport. */

@@ -1,10 +1,10 @@
 import type { Appearance } from '@contracts/user';
 
 import type { Highlight, HostMessage, HostMessageOf } from '../messages';
-import { applyAppearance, applyPageSize, type PageSize } from './appearance';
+import { applyAppearance, applyPageSize, estimateMaxPageLength, type PageSize } from './appearance';
 import { postToHost } from './bridge';
 import { ChapterView } from './ChapterView';
-import { loadFaces } from './fonts';
+import { addFaces, loadFaces } from './fonts';
 import { requestImages, setImageSource } from './images';
 import { Paginator } from './Paginator';
 
@@ -35,6 +35,8 @@ export class Reader {
     switch (message.type) {
       case 'setAppearance':
         return this.setAppearance(message);
+      case 'addFaces':
+        return addFaces(message.faces);
       case 'addChapter':
         return this.addChapter(message);
       case 'goTo':
@@ -62,29 +64,42 @@ export class Reader {
     if (width === 0 || height === 0 || isUnchanged) return;
     if (!this.pageSize) postToHost({ type: 'ready' });
     this.pageSize = { width, height };
-    this.updateLayout();
+    this.invalidateLayout();
+    this.paginator.restoreAnchor();
   }
 
-  private updateLayout(): void {
+  private invalidateLayout(): void {
     for (const view of this.views.values()) view.invalidateLayout();
     if (this.pageSize && this.appearance) applyPageSize(this.pageSize, this.appearance.fontSize);
-    this.paginator.restoreAnchor();
   }
 
   /** Batches the changes of one frame, such as several images, into one layout. */
   private scheduleLayout(view: ChapterView): void {
     view.invalidateLayout();
-    if (view !== this.shownView) return this.scheduleNeighbours();
+    if (view !== this.shownView) this.scheduleNeighbours();
+    else this.scheduleRestore();
+  }
+
+  private scheduleRestore(): void {
     cancelAnimationFrame(this.layoutFrame);
     this.layoutFrame = requestAnimationFrame(() => this.paginator.restoreAnchor());
   }
 
   private async setAppearance(message: HostMessageOf<'setAppearance'>): Promise<void> {
-    const isNewFont = message.appearance.font !== this.appearance?.font;
+    const { font, fontSize, lineHeight } = message.appearance;
+    const isNewFont = font !== this.appearance?.font;
+    const isNewSize =
+      fontSize !== this.appearance?.fontSize || lineHeight !== this.appearance.lineHeight;
     this.appearance = message.appearance;
     if (isNewFont) for (const view of this.views.values()) await this.loadFacesOf(view);
     applyAppearance(message);
-    this.updateLayout();
+    if (!this.pageSize || !(isNewFont || isNewSize)) return;
+
+    this.invalidateLayout();
+    this.paginator.previewAnchor(estimateMaxPageLength(this.pageSize, message.appearance));
+    // The first frame paints the preview, and the second lays out the rest of the chapter.
+    cancelAnimationFrame(this.layoutFrame);
+    if (this.shownView) this.layoutFrame = requestAnimationFrame(() => this.scheduleRestore());
   }
 
   private async addChapter(chapter: HostMessageOf<'addChapter'>): Promise<void> {

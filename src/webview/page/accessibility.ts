@@ -27,7 +27,9 @@ export function createScreenReaderControls(paginator: Paginator): HTMLElement {
     'Next page': () => paginator.turnPage('forward'),
   };
   const buttons = Object.entries(actions).map(([label, runAction]) => {
-    const button = createElement('button', '', label);
+    // A text label would load a system font before first text.
+    const button = createElement('button', '');
+    button.setAttribute('aria-label', label);
     button.onclick = runAction;
     return button;
   });

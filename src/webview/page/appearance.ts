@@ -1,3 +1,5 @@
+import type { Appearance } from '@contracts/user';
+
 import type { HostMessageOf, Rect } from '../messages';
 import { getFontFamily } from './fonts';
 
@@ -36,4 +38,16 @@ export function applyPageSize({ width, height }: PageSize, fontSize: number): vo
     'page-height': `${height}px`,
     'side-margin': `${Math.round(sideMargin)}px`,
   });
+}
+
+/** Narrower than the average character of any bundled font. */
+const MIN_CHARACTER_WIDTH_EM = 0.35;
+
+/** Returns a character count that exceeds what one page holds. */
+export function estimateMaxPageLength(
+  { width, height }: PageSize,
+  { fontSize, lineHeight }: Appearance,
+): number {
+  const lineCount = height / (fontSize * lineHeight);
+  return (lineCount * width) / (fontSize * MIN_CHARACTER_WIDTH_EM);
 }

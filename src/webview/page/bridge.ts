@@ -12,10 +12,7 @@ export function postToHost(message: PageMessage): void {
 
 /** Handles valid messages one at a time, in order. An invalid message is logged and skipped. */
 export function listenToHost(handleMessage: (message: HostMessage) => void | Promise<void>): void {
-  // The font data follows the script in the document.
-  let queue = new Promise<unknown>((resolve) =>
-    document.addEventListener('DOMContentLoaded', resolve),
-  );
+  let queue = Promise.resolve();
   const enqueueMessage = (event: MessageEvent<string>) => {
     queue = queue
       .then(() => handleMessage(hostMessageSchema.parse(JSON.parse(event.data))))

@@ -1,5 +1,7 @@
 import type { ReaderFont } from '@contracts/user';
 
+import type { Face } from '../messages';
+
 const SYSTEM_FALLBACKS: Record<ReaderFont, string> = {
   literata: 'serif',
   inter: 'sans-serif',
@@ -12,27 +14,17 @@ export function getFontFamily(font: ReaderFont): string {
   return `reader-${font}, ${SYSTEM_FALLBACKS[font]}`;
 }
 
-/** Groups the text of `root` by the face that draws it, as `style weight`. */
-function groupTextByFace(root: HTMLElement): Map<string, string> {
-  const texts = new Map<string, string>();
+/** Returns each `style weight` in which `root` has text. */
+function listFaceNames(root: HTMLElement): Set<string> {
+  const faceNames = new Set<string>();
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node?.parentElement; node = walker.nextNode()) {
     if (!node.nodeValue?.trim()) continue;
     const { fontStyle, fontWeight } = getComputedStyle(node.parentElement);
     const style = fontStyle === 'normal' ? 'normal' : 'italic';
-    const key = `${style} ${Number(fontWeight) > MAX_REGULAR_WEIGHT ? 700 : 400}`;
-    // The space selects the Latin subset, whose metrics set the baseline of every script.
-    texts.set(key, (texts.get(key) ?? ' ') + node.nodeValue);
+    faceNames.add(`${style} ${Number(fontWeight) > MAX_REGULAR_WEIGHT ? 700 : 400}`);
   }
-  return texts;
-}
-
-/** Some packages put the space in every subset, where it says nothing about the text's script. */
-function coversText(unicodeRange: string, text: string): boolean {
-  const characterClass = unicodeRange
-    .replace(/U\+(?:20|A0),/g, '')
-    .replace(/(?:U\+)?([\dA-F]+),?/g, '\\u{$1}');
-  return new RegExp(`[${characterClass}]`, 'u').test(text);
+  return faceNames;
 }
 
 function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
@@ -42,22 +34,25 @@ function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
+const undecodedFaces = new Set<Face>();
+
+export function addFaces(faces: Face[]): void {
+  for (const face of faces) undecodedFaces.add(face);
+}
+
 /**
- * Decodes the bundled faces of `font` that the text of `root` needs, and no others. Layout waits
- * for this, so text never reflows because a font arrived.
+ * Decodes the added faces of `font` in the styles and weights that `root` uses. Layout waits for
+ * this, so text never reflows because a font arrived.
  */
 export async function loadFaces(font: ReaderFont, root: HTMLElement): Promise<void> {
-  const texts = groupTextByFace(root);
-  const faces: FontFace[] = [];
-  for (const block of document.querySelectorAll<HTMLTemplateElement>(
-    `template[data-font=${font}]`,
-  )) {
-    const { style, weight, unicodeRange = '' } = block.dataset;
-    const text = texts.get(`${style} ${weight}`);
-    if (!text || !coversText(unicodeRange, text)) continue;
-    const bytes = decodeBase64(block.content.textContent);
-    faces.push(new FontFace(`reader-${font}`, bytes, { style, weight, unicodeRange }));
-    block.remove();
+  const faceNames = listFaceNames(root);
+  const loads: Promise<FontFace>[] = [];
+  for (const face of undecodedFaces) {
+    const { style, weight, unicodeRange, base64 } = face;
+    if (face.font !== font || !faceNames.has(`${style} ${weight}`)) continue;
+    const descriptors = { style, weight, unicodeRange };
+    loads.push(new FontFace(`reader-${font}`, decodeBase64(base64), descriptors).loaded);
+    undecodedFaces.delete(face);
   }
-  for (const face of await Promise.all(faces.map((face) => face.loaded))) document.fonts.add(face);
+  for (const fontFace of await Promise.all(loads)) document.fonts.add(fontFace);
 }

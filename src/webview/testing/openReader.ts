@@ -1,5 +1,3 @@
-import { createAppearanceMessage } from '@/features/reader/createAppearanceMessage';
-
 import { buildReaderHtml } from '../buildReaderHtml';
 import { pageMessageSchema } from '../messages';
 import { createRecordingHost } from './createRecordingHost';
@@ -49,8 +47,10 @@ export async function openReader(browser, book, options = {}) {
     },
 
     getPosition: () => reader.getLastMessage('pageChanged'),
-    setAppearance: (changes) =>
-      reader.send(createAppearanceMessage({ ...DEFAULT_APPEARANCE, ...changes })),
+    setAppearance(changes) {
+      host.setAppearance({ ...DEFAULT_APPEARANCE, ...changes });
+      return reader.send(...host.takeMessages());
+    },
     turnPage: (direction = 'forward') => reader.send({ type: 'turnPage', direction }),
     goTo: (target, index = chapterIndex) =>
       reader.send({ type: 'goTo', chapterIndex: index, target }),
@@ -74,22 +74,25 @@ export async function openReader(browser, book, options = {}) {
 
     async resize(viewport) {
       await page.setViewportSize(viewport);
+      await page.waitForFunction((width) => innerWidth === width, viewport.width);
       await reader.waitUntilSettled();
     },
 
-    async tap({ x, y = 300 }) {
-      await page.touchscreen.tap(x, y);
-      await reader.waitUntilSettled();
-    },
+    tap: ({ x, y }) => reader.touch({ type: 'touchStart', x, y }, { type: 'touchEnd' }),
 
-    /** `elapsedMs` is the event's time in the gesture, so that a slow machine changes no velocity. */
-    async touch(type, { x, y = 300, elapsedMs = 0 } = {}) {
-      if (type === 'touchStart') reader.gestureStartTime = Date.now();
-      await session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: type === 'touchEnd' ? [] : [{ x, y }],
-        timestamp: (reader.gestureStartTime + elapsedMs) / 1000,
-      });
+    /**
+     * `elapsedMs` is an event's time in the gesture, so that a slow machine changes no velocity.
+     * The events are sent together, because Chromium detects a long press with a real timer.
+     */
+    async touch(...events) {
+      if (events[0].type === 'touchStart') reader.gestureStartTime = Date.now();
+      const dispatchEvent = ({ type, x, y = 300, elapsedMs = 0 }) =>
+        session.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: type === 'touchEnd' ? [] : [{ x, y }],
+          timestamp: (reader.gestureStartTime + elapsedMs) / 1000,
+        });
+      await Promise.all(events.map(dispatchEvent));
       await reader.waitUntilSettled();
     },
 

@@ -50,11 +50,25 @@ export function installProbe() {
     );
   }
 
+  /** The page converts a message's data to a string only after it has handled all earlier ones. */
+  function waitForMessageQueue() {
+    return new Promise((resolve) => {
+      const toString = () => {
+        resolve();
+        return JSON.stringify({ type: 'addFaces', faces: [] });
+      };
+      dispatchEvent(new MessageEvent('message', { data: { toString } }));
+    });
+  }
+
   window.probe = {
+    waitForMessageQueue,
     waitForMessage: (type) => new Promise((resolve) => resolversByType.set(type, resolve)),
     async waitUntilSettled() {
-      await new Promise((resolve) => setTimeout(resolve));
-      await document.fonts.ready;
+      await waitForMessageQueue();
+      while (document.querySelector('img[data-state="loading"]')) {
+        await new Promise(requestAnimationFrame);
+      }
       await Promise.allSettled([...document.querySelectorAll('img[src]')].map((i) => i.decode()));
       for (const track of document.querySelectorAll('.hitherto-track')) {
         for (const animation of track.getAnimations()) animation.finish();

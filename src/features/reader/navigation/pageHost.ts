@@ -1,9 +1,12 @@
 import type { Annotation } from '@contracts/annotation';
+import type { Appearance } from '@contracts/user';
 
 import type { ChapterContent, OpenedBook } from '@/epub/types';
 import type { ReaderWebViewHandle } from '@/services/services';
-import type { Highlight, HostMessage } from '@/webview/messages';
+import type { Face, Highlight, HostMessage } from '@/webview/messages';
+import { selectFaces } from '@/webview/selectFaces';
 
+import { createAppearanceMessage } from '../createAppearanceMessage';
 import type { Destination } from './destination';
 
 interface PageHostOptions {
@@ -21,10 +24,12 @@ function listHighlights(content: ChapterContent, annotations: readonly Annotatio
     });
 }
 
-/** Supplies the WebView's page with chapters, their highlights and their images. */
+/** Supplies the WebView's page with its appearance, chapters, fonts, highlights and images. */
 export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOptions) {
   const contents = new Map<number, ChapterContent>();
   const sentChapterIndexes = new Set<number>();
+  const sentFaces = new Set<Face>();
+  let appearance: Appearance | undefined;
   let latestDestination: Destination | undefined;
   let webView: ReaderWebViewHandle | null = null;
   let hasPageStarted = false;
@@ -36,6 +41,13 @@ export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOption
   function sendHighlights(content: ChapterContent): void {
     const highlights = listHighlights(content, getAnnotations());
     postMessage({ type: 'setHighlights', chapterIndex: content.index, highlights });
+  }
+
+  function sendFaces(content: ChapterContent): void {
+    if (!appearance || !hasPageStarted) return;
+    const faces = selectFaces(appearance.font, content.text).filter((face) => !sentFaces.has(face));
+    for (const face of faces) sentFaces.add(face);
+    if (faces.length > 0) postMessage({ type: 'addFaces', faces });
   }
 
   async function loadContent(chapterIndex: number): Promise<ChapterContent> {
@@ -50,6 +62,7 @@ export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOption
     const content = await loadContent(chapterIndex);
     if (!sentChapterIndexes.has(chapterIndex)) {
       sentChapterIndexes.add(chapterIndex);
+      sendFaces(content);
       const { html, css, language, direction, writingMode } = content;
       postMessage({
         type: 'addChapter',
@@ -82,10 +95,19 @@ export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOption
       webView = handle;
     },
 
-    /** Called when a page has started. It holds no chapters. */
+    /** Called when a page has started. It holds no appearance, faces or chapters. */
     resetPage(): void {
       hasPageStarted = true;
       sentChapterIndexes.clear();
+      sentFaces.clear();
+      if (appearance) postMessage(createAppearanceMessage(appearance));
+    },
+
+    setAppearance(newAppearance: Appearance): void {
+      const isNewFont = newAppearance.font !== appearance?.font;
+      appearance = newAppearance;
+      if (isNewFont) contents.forEach(sendFaces);
+      postMessage(createAppearanceMessage(appearance));
     },
 
     async showDestination(destination: Destination): Promise<void> {

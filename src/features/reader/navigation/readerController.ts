@@ -173,6 +173,7 @@ export function createReaderController(
     reloadPage,
     attachWebView: pageHost.attachWebView,
     postMessage: pageHost.postMessage,
+    setAppearance: pageHost.setAppearance,
 
     /**
      * Follows storage while the Reader has the focus; a Reader beneath another screen catches up

@@ -73,3 +73,8 @@
 .hitherto-content [data-epub-type~='pagebreak']:empty {
   display: none !important;
 }
+
+/* See partialLayout.ts. */
+.hitherto-content [data-last-block] ~ * {
+  display: none !important;
+}
