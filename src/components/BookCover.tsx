@@ -63,6 +63,13 @@ export function BookCover({ title, author, uri, overlayUri, width }: BookCoverPr
   );
 }
 
+/** The title's font size as a fraction of the cover's width, so that its longest word fits a line. */
+function computeTitleScale(title: string): number {
+  const longestWordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
+  const maxScale = title.length > 24 ? 0.115 : 0.135;
+  return Math.min(maxScale, Math.max(0.085, 1.3 / longestWordLength));
+}
+
 function TypographicCover({ title, author, width }: Omit<BookCoverProps, 'uri'>) {
   const background = (
     <Gradient colors={[getCoverColor(title), PALETTES.dark.surface]} direction="diagonal" />
@@ -77,7 +84,7 @@ function TypographicCover({ title, author, width }: Omit<BookCoverProps, 'uri'>)
       </View>
     );
   }
-  const titleSize = width * (title.length > 24 ? 0.115 : 0.135);
+  const titleSize = width * computeTitleScale(title);
   const authorSize = width * 0.075;
   return (
     <View className="flex-1 justify-between" style={{ padding: width * 0.09 }}>

@@ -36,7 +36,7 @@ export const BookTile = memo(function BookTile({ book, percent, width }: BookTil
         <View>
           <StoredBookCover book={book} width={width} />
           {!hasFile && (
-            <View className="absolute -right-1.5 -top-1.5 rounded-full border border-track bg-surface p-1.5">
+            <View className="absolute bottom-9 right-1.5 rounded-full border border-track bg-surface p-1.5">
               <Icon icon={CloudDownload} size={14} />
             </View>
           )}
