@@ -134,8 +134,11 @@ export const scenes: Scene[] = [
       await app.page.clock.setSystemTime(Date.now());
       await tapButton(app, 'Catch up with Story so far');
       await capture('story-sheet-permission');
-      await tapButton(app, 'Allow');
+      const heldRoutes = [];
+      await app.page.route('**/storySoFar', (route) => heldRoutes.push(route));
+      await Promise.all([app.page.waitForRequest('**/storySoFar'), tapButton(app, 'Allow')]);
       await capture('story-sheet-progress');
+      await Promise.all(heldRoutes.map((route) => route.continue()));
       await waitForText(app, 'Where you left off');
       await capture('story-sheet-sepia', { isMain: true });
 

@@ -88,7 +88,7 @@ export function SettingsScreen() {
               onPress={() => setOverlay('signOut')}
             />
           </SettingsSection>
-          <View className="items-center">
+          <View className="items-center pb-4">
             <Text className="font-serif-bold text-lg text-secondary">Hitherto</Text>
             <Text variant="caption">Version {Constants.expoConfig?.version}</Text>
           </View>
