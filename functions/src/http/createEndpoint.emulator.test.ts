@@ -66,7 +66,7 @@ describe('the request wrapper', () => {
     await book.summariseChapter(1);
 
     let log = '';
-    while (!log.includes('The LLM output is malformed.')) {
+    while (!log.includes('The corrected LLM output is malformed.')) {
       log = await readFile(process.env.EMULATOR_LOG_PATH, 'utf8');
     }
     expect(log).not.toContain(book.marker);
