@@ -3,6 +3,7 @@ import type { ChapterBoundary } from '@contracts/chapter';
 import { createCfiConverter } from './content/createCfiConverter';
 import { createImageLoader } from './content/createImageLoader';
 import { createLinkResolver } from './content/createLinkResolver';
+import { createStylesheetLoader } from './content/createStylesheetLoader';
 import { describeLayout } from './content/describeLayout';
 import { loadSlices } from './content/loadSlices';
 import { findLastParagraph, getPlainText, getSummaryText } from './content/plainText';
@@ -15,15 +16,12 @@ import { memoize } from './memoize';
 import {
   type BookIndex,
   FORMAT_VERSION,
-  getStylesheetFileName,
   INDEX_FILE_NAME,
   type ReadFile,
   readJsonFile,
-  readTextFile,
   type StoredTocEntry,
   TOC_FILE_NAME,
 } from './storedBook';
-import { parseStylesheet } from './styles/parseStylesheet';
 import { TimeSlicer } from './TimeSlicer';
 import type { ChapterContent, OpenedBook } from './types';
 
@@ -44,9 +42,7 @@ export async function openBook({ readFile, chapters }: OpenOptions): Promise<Ope
     throw new EpubError('damaged', `formatVersion ${formatVersion} is not ${FORMAT_VERSION}`);
   }
 
-  const loadStylesheet = memoize(async (stylesheetIndex: number) =>
-    parseStylesheet(await readTextFile(readFile, getStylesheetFileName(stylesheetIndex))),
-  );
+  const loadStylesheets = createStylesheetLoader(readFile, documents);
 
   const loadRenderedChapter = memoize(async (chapterIndex: number) => {
     const chapter = chapters[chapterIndex];
@@ -55,16 +51,15 @@ export async function openBook({ readFile, chapters }: OpenOptions): Promise<Ope
     const slicer = new TimeSlicer();
     const slices = await loadSlices(readFile, documents, chapter, slicer);
     const [firstSlice, lastSlice] = [slices[0], slices.at(-1)];
-    if (firstSlice) trimEdge(firstSlice.root, 'start');
-    if (lastSlice) trimEdge(lastSlice.root, 'end');
+    if (firstSlice) trimEdge(firstSlice, 'start');
+    if (lastSlice) trimEdge(lastSlice, 'end');
     return renderChapter(slices, slicer);
   }, CACHED_CHAPTER_COUNT);
 
   async function loadChapter(chapterIndex: number): Promise<ChapterContent> {
     const chapter = await loadRenderedChapter(chapterIndex);
     const { html, text, imagePaths, slices, runs } = chapter;
-    const stylesheetIndexes = new Set(slices.flatMap((slice) => slice.document.stylesheetIndexes));
-    const stylesheets = await Promise.all([...stylesheetIndexes].map(loadStylesheet));
+    const stylesheets = await loadStylesheets(slices);
     const mainSlice = runs.find((run) => run.end >= text.length / 2)?.slice;
     return {
       index: chapterIndex,

@@ -32,6 +32,12 @@ export function getStylesheetFileName(stylesheetIndex: number): string {
   return `style-${stylesheetIndex}.css`;
 }
 
+/** In CSS pixels. */
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
 export interface StoredDocument {
   /** Archive path, against which the document's links resolve. */
   path: string;
@@ -41,6 +47,12 @@ export interface StoredDocument {
   /** The source offset at which each chunk file ends. */
   chunkEndOffsets: number[];
   checkpoints: Checkpoint[];
+  /** Present on a page that keeps its layout. */
+  fixedLayout?: {
+    viewport: Viewport;
+    /** For each of `stylesheetIndexes`, the archive path against which its URLs resolve. */
+    stylesheetPaths: string[];
+  };
 }
 
 export interface BookIndex {

@@ -9,7 +9,7 @@ import { getDocumentAttributes } from './renderAttributes';
 type ChapterLayout = Pick<ChapterContent, 'css' | 'language' | 'direction' | 'writingMode'>;
 
 /** The reader sets the page's margins and base size, whatever the book gives its `body`. */
-const DOCUMENT_RULE = `[${DOCUMENT_ATTRIBUTE}]{display:block!important;margin:0!important;padding:0!important;border:0!important;width:auto!important;max-width:none!important;font-size:1em!important}`;
+const DOCUMENT_RULE = `div[${DOCUMENT_ATTRIBUTE}]{display:block!important;margin:0!important;padding:0!important;border:0!important;width:auto!important;max-width:none!important;font-size:1em!important}`;
 const ROOT_SELECTOR_PATTERN = /^(?:html|body|:root)?(?:\.([\w-]+))?$/i;
 
 /** `root` is the spine item that holds most of the chapter. */

@@ -2,11 +2,14 @@ import { escapeAttribute } from 'entities/escape';
 
 import { formatReference, resolveReference } from '../archive/paths';
 import { getChildElements, isElement, type MarkupElement, splitTokens } from '../markup/nodes';
-import { NAME_PREFIX } from '../styles/namespace';
+import type { StoredDocument } from '../storedBook';
+import { DOCUMENT_ATTRIBUTE, FIXED_PAGE_ELEMENT, NAME_PREFIX } from '../styles/namespace';
 import { parseDeclarations } from '../styles/parseRules';
 import { sanitiseDeclarations } from '../styles/sanitiseDeclarations';
+import { sanitiseFixedDeclarations } from '../styles/sanitiseFixedDeclarations';
 import { ALLOWED_ATTRIBUTES, type Namespace } from './allowlist';
 
+const SIZE_PATTERN = /^[\d.]+(?:px|pt|%)?$/;
 const LOCAL_URL_PATTERN = /^url\(#([\w.-]+)\)$/;
 /** SVG presentation attributes are CSS values, in which an escape can spell `url`. */
 const EXTERNAL_VALUE_PATTERN = /url|image|src|\\/i;
@@ -19,6 +22,7 @@ export function formatAttribute(name: string, value: string): string {
 export function renderAttributes(
   { attributes }: Pick<MarkupElement, 'attributes'>,
   namespace: Namespace,
+  document: StoredDocument,
 ): string {
   let markup = '';
   for (const name in attributes) {
@@ -31,7 +35,11 @@ export function renderAttributes(
           .join(' '),
       );
     } else if (name === 'style') {
-      markup += renderStyle(value, namespace);
+      markup += document.fixedLayout
+        ? renderFixedStyle(value, document.path)
+        : renderStyle(value, namespace);
+    } else if (document.fixedLayout && (name === 'width' || name === 'height')) {
+      if (SIZE_PATTERN.test(value)) markup += formatAttribute(name, value);
     } else if (name === 'epub:type') {
       markup += formatAttribute('data-epub-type', value);
     } else if (name === 'xml:lang' && attributes.lang === undefined) {
@@ -55,6 +63,11 @@ function renderStyle(style: string, namespace: Namespace): string {
   return block && formatAttribute('style', block);
 }
 
+function renderFixedStyle(style: string, documentPath: string): string {
+  const block = sanitiseFixedDeclarations(parseDeclarations(style), documentPath);
+  return block && formatAttribute('style', block);
+}
+
 function renderPlainAttribute(name: string, value: string, namespace: Namespace): string {
   if (!ALLOWED_ATTRIBUTES[namespace].has(name)) return '';
   if (namespace !== 'svg' || !EXTERNAL_VALUE_PATTERN.test(value))
@@ -68,6 +81,25 @@ export function getDocumentAttributes(root: MarkupElement): Record<string, strin
   const bodyAttributes = getChildElements(root, 'body')[0]?.attributes;
   const className = `${root.attributes.class ?? ''} ${bodyAttributes?.class ?? ''}`;
   return { ...root.attributes, ...bodyAttributes, class: className };
+}
+
+/** Returns the markup before and after the content of a spine item. */
+export function renderDocumentTags(
+  root: MarkupElement,
+  document: StoredDocument,
+): [startTags: string, endTags: string] {
+  const { hidden, ...attributes } = getDocumentAttributes(root);
+  const bodyAttributes = DOCUMENT_ATTRIBUTE + renderAttributes({ attributes }, 'html', document);
+  if (!document.fixedLayout) return [`<div ${bodyAttributes}>`, '</div>'];
+
+  const { width, height } = document.fixedLayout.viewport;
+  const viewportAttributes =
+    formatAttribute('data-stylesheets', document.stylesheetIndexes.join(' ')) +
+    formatAttribute('style', `width:${width}px;height:${height}px`);
+  return [
+    `<${FIXED_PAGE_ELEMENT}><fixed-viewport${viewportAttributes}><fixed-body ${bodyAttributes}>`,
+    `</fixed-body></fixed-viewport></${FIXED_PAGE_ELEMENT}>`,
+  ];
 }
 
 export function renderLink(href: string, isReference: boolean, documentPath: string): string {

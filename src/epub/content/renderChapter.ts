@@ -17,7 +17,6 @@ import {
   type MarkupText,
 } from '../markup/nodes';
 import { isNote, isPageMarker, isPageNumber } from '../markup/semantics';
-import { DOCUMENT_ATTRIBUTE } from '../styles/namespace';
 import type { TimeSlicer } from '../TimeSlicer';
 import type { TextRange } from '../types';
 import { getNamespace, getOutputName, type Namespace, TABLE_CHILDREN } from './allowlist';
@@ -27,8 +26,8 @@ import type { Slice } from './loadSlices';
 import { isNoteReference } from './noteReferences';
 import {
   formatAttribute,
-  getDocumentAttributes,
   renderAttributes,
+  renderDocumentTags,
   renderLink,
   renderListStart,
 } from './renderAttributes';
@@ -95,8 +94,8 @@ class ChapterRenderer {
   private pendingInitial = '';
 
   renderSlice(slice: Slice): void {
-    const { hidden, ...attributes } = getDocumentAttributes(slice.root);
-    this.htmlParts.push(`<div ${DOCUMENT_ATTRIBUTE}${renderAttributes({ attributes }, 'html')}>`);
+    const [startTags, endTags] = renderDocumentTags(slice.root, slice.document);
+    this.htmlParts.push(startTags);
     this.renderChildren(slice.root, {
       slice,
       namespace: 'html',
@@ -104,7 +103,7 @@ class ChapterRenderer {
       role: 'prose',
       isPageMarker: false,
     });
-    this.htmlParts.push('</div>');
+    this.htmlParts.push(endTags);
     this.lineIndex++;
   }
 
@@ -172,7 +171,7 @@ class ChapterRenderer {
     const isBlock = BLOCK_ELEMENTS.has(element.name);
     if (isBlock) this.lineIndex++;
     if (name) {
-      let attributes = renderAttributes(element, namespace);
+      let attributes = renderAttributes(element, namespace, context.slice.document);
       if (href !== undefined)
         attributes += renderLink(href, isReference, context.slice.document.path);
       if (name === 'ol') attributes = renderListStart(element) + attributes;
@@ -188,18 +187,18 @@ class ChapterRenderer {
   private renderImages(element: MarkupElement, context: Context): boolean {
     const isSvg = element.name === 'svg';
     const images = isSvg ? findElements(element, (child) => child.name === 'image') : [element];
+    const { document } = context.slice;
+    const svgMarker = isSvg && document.fixedLayout ? ' data-svg-image' : '';
     let hasImage = false;
     for (const image of images) {
       const url = getImageUrl(image);
       if (url === undefined) continue;
       hasImage = true;
-      const imagePath = url.startsWith('data:')
-        ? url
-        : resolveReference(url, context.slice.document.path)?.path;
+      const imagePath = url.startsWith('data:') ? url : resolveReference(url, document.path)?.path;
       if (!imagePath) continue;
       this.imagePaths.add(imagePath);
       this.htmlParts.push(
-        `<img${formatAttribute('data-image', imagePath)}${renderAttributes(image, 'html')}>`,
+        `<img${formatAttribute('data-image', imagePath)}${svgMarker}${renderAttributes(image, 'html', document)}>`,
       );
       const description = image.attributes.alt ?? '';
       if (INITIAL_PATTERN.test(description)) {

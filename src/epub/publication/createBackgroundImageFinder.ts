@@ -2,7 +2,6 @@ import { decodeText } from '../archive/decodeText';
 import type { Archive } from '../archive/openArchive';
 import { resolveReference } from '../archive/paths';
 import { findElements, getImageUrl, getTextContent, type MarkupElement } from '../markup/nodes';
-import { parseTree } from '../markup/parseTree';
 import { memoize } from '../memoize';
 import { findDeclarations } from '../styles/findDeclarations';
 import { type Declaration, parseRules, type Rule } from '../styles/parseRules';
@@ -22,8 +21,8 @@ export function createBackgroundImageFinder(archive: Archive, slicer: TimeSlicer
     return bytes ? parseBackgroundRules(await decodeText(bytes, slicer)) : [];
   });
 
-  return async (source: string, documentPath: string): Promise<string | null> => {
-    const elements = findElements(await parseTree(source, slicer), () => true);
+  return async (root: MarkupElement, documentPath: string): Promise<string | null> => {
+    const elements = findElements(root, () => true);
     if (elements.some(getImageUrl)) return null;
 
     const embeddedCss = elements.filter(({ name }) => name === 'style').map(getTextContent);

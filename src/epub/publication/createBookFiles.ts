@@ -31,8 +31,10 @@ export async function createBookFiles(
   }
 
   const storedDocuments: StoredDocument[] = [];
-  for (const [spineIndex, { path, itemrefId, chunks, stylesheets }] of documents.entries()) {
+  for (const [spineIndex, document] of documents.entries()) {
+    const { path, itemrefId, chunks, stylesheets, viewport } = document;
     const stylesheetIndexes: number[] = [];
+    const stylesheetPaths: string[] = [];
     for (const { href, css } of stylesheets) {
       const stylesheetPath = href && resolveReference(href, path)?.path;
       const index = stylesheetPath
@@ -41,6 +43,7 @@ export async function createBookFiles(
           )
         : await addStylesheet(css, async () => utf8fromStringLoose(css));
       stylesheetIndexes.push(index);
+      stylesheetPaths.push(stylesheetPath || path);
     }
 
     let sourceOffset = 0;
@@ -48,7 +51,14 @@ export async function createBookFiles(
       files.push({ name: getChunkFileName(spineIndex, chunkIndex), bytes });
       return (sourceOffset += text.length);
     });
-    storedDocuments.push({ path, itemrefId, stylesheetIndexes, chunkEndOffsets, checkpoints: [] });
+    storedDocuments.push({
+      path,
+      itemrefId,
+      stylesheetIndexes,
+      chunkEndOffsets,
+      checkpoints: [],
+      fixedLayout: viewport && { viewport, stylesheetPaths },
+    });
     await slicer.yieldIfNeeded();
   }
 

@@ -117,13 +117,14 @@ function readSpine(
   assertWithinLimit('spineItemCount', itemrefs.length);
   return itemrefs.map(({ attributes }) => {
     const item = findDisplayableItem(attributes.idref, itemsById);
+    const properties = splitTokens(attributes.properties);
     return {
       path: item?.path ?? '',
       isImage: item?.mediaType.startsWith('image/') ?? false,
       isLinear: attributes.linear !== 'no',
       isFixedLayout:
-        isFixedLayout ||
-        splitTokens(attributes.properties).includes('rendition:layout-pre-paginated'),
+        properties.includes('rendition:layout-pre-paginated') ||
+        (isFixedLayout && !properties.includes('rendition:layout-reflowable')),
       itemrefId: attributes.id,
     };
   });

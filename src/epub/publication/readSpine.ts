@@ -7,12 +7,16 @@ import { formatReference } from '../archive/paths';
 import { type ScannedDocument, scanDocument } from '../chapters/scanDocument';
 import { EpubError } from '../EpubError';
 import { assertWithinLimit } from '../limits';
+import { parseTree } from '../markup/parseTree';
+import type { Viewport } from '../storedBook';
 import type { TimeSlicer } from '../TimeSlicer';
 import { createBackgroundImageFinder } from './createBackgroundImageFinder';
+import { findViewport } from './findViewport';
 import type { SpineItem } from './readPackage';
 
 export interface SpineDocument extends SpineItem, ScannedDocument {
   chunks: TextChunk[];
+  viewport?: Viewport;
 }
 
 const BINARY_SAMPLE_LENGTH = 256;
@@ -36,11 +40,13 @@ export async function readSpine(
   let scannedByteCount = 0;
   for (const [spineIndex, item] of spine.entries()) {
     const chunks = await decodeChunks(await readSource(archive, item, slicer), slicer);
-    const backgroundPath =
-      item.isFixedLayout && (await findBackgroundImage(joinChunks(chunks), item.path));
+    const fixedRoot = item.isFixedLayout ? await parseTree(joinChunks(chunks), slicer) : undefined;
+    const viewport = fixedRoot && findViewport(fixedRoot);
+    const backgroundPath = fixedRoot && (await findBackgroundImage(fixedRoot, item.path));
     if (backgroundPath) {
-      // At the end of the body, the element changes no CFI of the page's own content.
-      const text = formatImageElement(backgroundPath);
+      // At the end of the body, the element changes no CFI of the page's own content. A page
+      // with a viewport paints its background in CSS, and the element only counts as its image.
+      const text = formatImageElement(backgroundPath, { isHidden: viewport !== undefined });
       chunks.push({ text, bytes: utf8fromStringLoose(text) });
     }
     const source = joinChunks(chunks);
@@ -50,7 +56,7 @@ export async function readSpine(
       onProgress((scannedByteCount + fraction * byteCount) / (totalByteCount || 1)),
     );
     scannedByteCount += byteCount;
-    documents.push({ ...item, ...scannedDocument, chunks });
+    documents.push({ ...item, ...scannedDocument, chunks, viewport });
   }
   if (documents.every((document) => document.lines.length === 0)) {
     throw new EpubError('damaged', `None of the ${spine.length} spine items has content`);
@@ -66,8 +72,9 @@ async function readSource(archive: Archive, item: SpineItem, slicer: TimeSlicer)
   return (await archive.readEntry(item.path, slicer)) ?? new Uint8Array();
 }
 
-function formatImageElement(path: string): string {
-  return `<img src="${escapeAttribute(formatReference({ path, fragment: '' }))}" alt=""/>`;
+function formatImageElement(path: string, { isHidden = false } = {}): string {
+  const source = escapeAttribute(formatReference({ path, fragment: '' }));
+  return `<img src="${source}" alt=""${isHidden ? ' hidden=""' : ''}/>`;
 }
 
 /** Some DRM schemes encrypt documents without declaring it in encryption.xml. */

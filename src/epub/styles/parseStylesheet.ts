@@ -1,6 +1,7 @@
-import { DOCUMENT_ATTRIBUTE, NAME_PREFIX } from './namespace';
+import { DOCUMENT_ATTRIBUTE, FIXED_PAGE_ELEMENT, NAME_PREFIX } from './namespace';
 import { type Declaration, parseRules } from './parseRules';
 import { sanitiseDeclarations } from './sanitiseDeclarations';
+import { sanitiseFixedDeclarations } from './sanitiseFixedDeclarations';
 
 export interface Stylesheet {
   css: string;
@@ -12,18 +13,46 @@ const MAX_SOURCE_LENGTH = 512 * 1024;
 const SAFE_SELECTOR_PATTERN = /^[^{}<@;\\/]{1,5000}$/;
 const ROOT_COMPOUND_PATTERN =
   /^(?:(?:html|:root)(?![\w-])([^\s>]*)[\s>]*(?=body|$)|html(?![\w-])|:root)?(?:body(?![\w-]))?/i;
+/** Matches the empty string before a selector's pseudo-element, or at its end. */
+const SUBJECT_END_PATTERN = /(?=::|:(?:before|after|first-l)|$)/i;
+const OUTSIDE_FIXED_PAGES = `:where(:not(${FIXED_PAGE_ELEMENT},${FIXED_PAGE_ELEMENT} *))`;
 
-export function parseStylesheet(source: string): Stylesheet {
+/** `excludesFixedPages` is for a book whose chapters can hold both kinds of spine item. */
+export function parseStylesheet(source: string, { excludesFixedPages = false } = {}): Stylesheet {
   const rules: string[] = [];
   const verticalSelectors: string[] = [];
-  for (const { selectorList, declarations } of parseRules(source.slice(0, MAX_SOURCE_LENGTH))) {
-    if (!SAFE_SELECTOR_PATTERN.test(selectorList)) continue;
-    const selectors = selectorList.split(',').map((selector) => selector.trim());
+  for (const { selectors, declarations } of parseSafeRules(source)) {
     if (declarations.some(isVerticalWriting)) verticalSelectors.push(...selectors);
     const block = sanitiseDeclarations(declarations);
-    if (block) rules.push(`${selectors.map(convertSelector).join(',')}{${block}}`);
+    if (!block) continue;
+    const convertedSelectors = selectors
+      .map(convertSelector)
+      .map((selector) =>
+        excludesFixedPages ? selector.replace(SUBJECT_END_PATTERN, OUTSIDE_FIXED_PAGES) : selector,
+      );
+    rules.push(`${convertedSelectors.join(',')}{${block}}`);
   }
   return { css: rules.join('\n'), verticalSelectors };
+}
+
+/** The pages of a chapter reuse ids and classes, so the rules match only the pages that link them. */
+export function parseFixedStylesheet(source: string, index: number, path: string): Stylesheet {
+  const scopeSelector = (selector: string) =>
+    `[data-stylesheets~="${index}"] ${convertSelector(selector)}`;
+  const rules = parseSafeRules(source).flatMap(({ selectors, declarations }) => {
+    const block = sanitiseFixedDeclarations(declarations, path);
+    return block ? `${selectors.map(scopeSelector).join(',')}{${block}}` : [];
+  });
+  return { css: rules.join('\n'), verticalSelectors: [] };
+}
+
+function parseSafeRules(source: string) {
+  return parseRules(source.slice(0, MAX_SOURCE_LENGTH))
+    .filter(({ selectorList }) => SAFE_SELECTOR_PATTERN.test(selectorList))
+    .map(({ selectorList, declarations }) => ({
+      selectors: selectorList.split(',').map((selector) => selector.trim()),
+      declarations,
+    }));
 }
 
 export function isVerticalWriting([property, value]: Declaration): boolean {

@@ -47,13 +47,7 @@ const MAX_VALUE_LENGTH = 100;
 
 /** Keeps the declarations that shape text, and drops those that the reader's appearance decides. */
 export function sanitiseDeclarations(declarations: Declaration[]): string {
-  const normalised = declarations.map(([property, value]): Declaration => [
-    property.toLowerCase().replace(/^-(?:epub|webkit)-/, ''),
-    value
-      .toLowerCase()
-      .replace(/!\s*important/, '')
-      .trim(),
-  ]);
+  const normalised = declarations.map(normaliseDeclaration);
   // A drop cap needs its own line height to sit level with the first line.
   const isFloated = normalised.some(
     ([property, value]) => property === 'float' && value !== 'none',
@@ -64,6 +58,16 @@ export function sanitiseDeclarations(declarations: Declaration[]): string {
     .map(([property, value]) => sanitiseDeclaration(property, value))
     .filter(Boolean)
     .join(';');
+}
+
+export function normaliseDeclaration([property, value]: Declaration): Declaration {
+  return [
+    property.toLowerCase().replace(/^-(?:epub|webkit)-/, ''),
+    value
+      .toLowerCase()
+      .replace(/!\s*important/, '')
+      .trim(),
+  ];
 }
 
 function sanitiseDeclaration(property: string, value: string): string | null {

@@ -6,6 +6,7 @@ import { createContent, hasOnlyPlates, joinCjkSourceLines } from './createConten
 import { createElement } from './dom';
 import { keepDropCapsWithText } from './dropCaps';
 import { fitWideContent } from './fitContent';
+import { findFixedPages, scaleFixedPages } from './fixedPages';
 import { MarkLayer } from './MarkLayer';
 import { type Anchor, PageMap } from './PageMap';
 import { hideBlocksAfter, showAllBlocks } from './partialLayout';
@@ -50,6 +51,7 @@ export class ChapterView {
     this.element = createElement('section', 'hitherto-chapter', this.track);
     this.element.dataset.flow = flow;
     this.element.toggleAttribute('data-has-only-plates', hasOnlyPlates(this.content));
+    this.element.toggleAttribute('data-has-fixed-pages', findFixedPages(this.content).length > 0);
     this.element.inert = true;
     this.element.hidden = true;
     viewport.append(this.element);
@@ -127,6 +129,7 @@ export class ChapterView {
 
   private measurePages(): PageMap {
     this.element.hidden = false;
+    scaleFixedPages(this.content);
     fitWideContent(this.content, this.isVertical);
     if (!this.isVertical) keepDropCapsWithText(this.content);
     const { items, text } = this.index;

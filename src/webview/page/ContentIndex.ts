@@ -1,12 +1,15 @@
 import type { TextRange } from '@/epub/types';
 
 import { createTextRange } from './dom';
+import { isFixedPage } from './fixedPages';
 
-/** A text node without its outer whitespace, or an image, whose range is empty. */
+/** A text node without its outer whitespace, or an image or fixed-layout page, whose range is empty. */
 export interface ContentItem extends TextRange {
   node: Text | Element;
   /** The text offset of the node's first character. */
   nodeOffset: number;
+  /** The fixed-layout page that holds the node. */
+  fixedPage?: Element;
 }
 
 /** Converts between text offsets and the DOM. No text node is ever split, moved or resized. */
@@ -18,13 +21,19 @@ export class ContentIndex {
     this.text = root.textContent;
     const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT | NodeFilter.SHOW_ELEMENT);
     let nodeOffset = 0;
+    let fixedPage: Element | undefined;
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      if (node.parentNode === root) fixedPage = isFixedPage(node) ? node : undefined;
       if (node instanceof Text) {
         const range = this.trimRange({ start: nodeOffset, end: nodeOffset + node.length });
-        if (range.start < range.end) this.items.push({ node, nodeOffset, ...range });
+        if (range.start < range.end) this.items.push({ node, nodeOffset, fixedPage, ...range });
         nodeOffset += node.length;
-      } else if (node instanceof HTMLImageElement || node instanceof SVGSVGElement) {
-        this.items.push({ node, nodeOffset, start: nodeOffset, end: nodeOffset });
+      } else if (
+        node instanceof HTMLImageElement ||
+        node instanceof SVGSVGElement ||
+        isFixedPage(node)
+      ) {
+        this.items.push({ node, nodeOffset, fixedPage, start: nodeOffset, end: nodeOffset });
       }
     }
   }

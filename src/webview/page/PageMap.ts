@@ -15,7 +15,9 @@ interface MeasuredItem extends ContentItem {
 /** Shared, because the document tracks every range until it is garbage collected. */
 const itemRange = new Range();
 
-function measureItem({ node, nodeOffset, start, end }: ContentItem): DOMRect {
+function measureItem({ node, nodeOffset, fixedPage, start, end }: ContentItem): DOMRect {
+  // Content that its page clips has a rect in another column.
+  if (fixedPage) return fixedPage.getBoundingClientRect();
   if (node instanceof Element) return node.getBoundingClientRect();
   itemRange.setStart(node, start - nodeOffset);
   itemRange.setEnd(node, end - nodeOffset);

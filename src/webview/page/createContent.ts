@@ -1,6 +1,7 @@
 import type { HostMessageOf } from '../messages';
 import { removeJustification } from './bookStyles';
 import { createElement } from './dom';
+import { isFixedPage } from './fixedPages';
 
 const MIN_VERSE_LINE_COUNT = 3;
 const MAX_VERSE_LINE_LENGTH = 90;
@@ -38,12 +39,14 @@ function markVerseLines(content: HTMLElement): void {
 function markPlates(content: HTMLElement): void {
   for (const spineItem of content.children) {
     const isPlate = spineItem.querySelectorAll('img').length === 1 && !spineItem.textContent.trim();
-    spineItem.toggleAttribute('data-plate', isPlate);
+    spineItem.toggleAttribute('data-plate', isPlate && !isFixedPage(spineItem));
   }
 }
 
 export function hasOnlyPlates(content: HTMLElement): boolean {
-  return [...content.children].every((spineItem) => spineItem.hasAttribute('data-plate'));
+  return [...content.children].every(
+    (spineItem) => spineItem.hasAttribute('data-plate') || isFixedPage(spineItem),
+  );
 }
 
 export function createContent(chapter: HostMessageOf<'addChapter'>): HTMLElement {

@@ -1,3 +1,5 @@
+import { FIXED_PAGE_ELEMENT } from '@/epub/styles/namespace';
+
 /** Below this, a table is too small to read, and its words break instead. */
 const MIN_TABLE_FONT_SIZE = 9;
 /** Spacing and borders do not shrink with the font. */
@@ -17,7 +19,9 @@ function measureInlineSizes(element: Element, isVertical: boolean) {
 
 /** Shrinks each table, formula and heading that would otherwise run off its page. */
 export function fitWideContent(content: HTMLElement, isVertical: boolean): void {
-  const elements = [...content.querySelectorAll<HTMLElement>(SHRINKABLE_SELECTOR)];
+  const elements = [...content.querySelectorAll<HTMLElement>(SHRINKABLE_SELECTOR)].filter(
+    (element) => !element.closest(FIXED_PAGE_ELEMENT),
+  );
   for (const element of elements) element.removeAttribute('data-fitted');
 
   // Every size is read before any is written, so that the chapter is laid out at most twice.

@@ -1,5 +1,6 @@
 import { postToHost } from './bridge';
 import type { ChapterView } from './ChapterView';
+import { findBackgrounds, isFixedPage } from './fixedPages';
 
 function findImages(view: ChapterView) {
   return view.index.items.flatMap(({ node, start }) =>
@@ -9,14 +10,26 @@ function findImages(view: ChapterView) {
   );
 }
 
-const requestedViews = new WeakSet<ChapterView>();
+function findBackgroundImages(view: ChapterView) {
+  return view.index.items.flatMap(({ node, start }) =>
+    isFixedPage(node)
+      ? findBackgrounds(node).map((entry) => ({ ...entry, textOffset: start }))
+      : [],
+  );
+}
+
+/** Has an entry for each view whose images were requested. */
+const backgroundsByView = new WeakMap<ChapterView, ReturnType<typeof findBackgroundImages>>();
 
 /** Asks the host once for a chapter's images, starting with those nearest to `textOffset`. */
 export function requestImages(view: ChapterView, textOffset: number): void {
-  if (requestedViews.has(view)) return;
-  requestedViews.add(view);
+  if (backgroundsByView.has(view)) return;
+  const backgrounds = findBackgroundImages(view);
+  backgroundsByView.set(view, backgrounds);
   const getDistance = (image: { textOffset: number }) => Math.abs(image.textOffset - textOffset);
-  const images = findImages(view).sort((first, second) => getDistance(first) - getDistance(second));
+  const images = [...findImages(view), ...backgrounds].sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
   const imagePaths = [...new Set(images.map(({ imagePath }) => imagePath))];
   if (imagePaths.length > 0) postToHost({ type: 'imagesRequested', imagePaths });
 }
@@ -27,6 +40,11 @@ export function setImageSource(
   { imagePath, dataUri }: { imagePath: string; dataUri: string | null },
   onResized: () => void,
 ): void {
+  for (const background of backgroundsByView.get(view) ?? []) {
+    if (dataUri && background.imagePath === imagePath) {
+      background.element.style.backgroundImage = `url("${dataUri}")`;
+    }
+  }
   for (const { image } of findImages(view).filter((entry) => entry.imagePath === imagePath)) {
     if (image.dataset.state) continue;
     image.dataset.state = 'loading';

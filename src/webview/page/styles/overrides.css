@@ -1,15 +1,20 @@
-/* What the theme and the page's size decide, whatever the book specifies. */
-.hitherto-content * {
+/*
+ * What the theme and the page's size decide, whatever the book specifies. `> div` selects the spine
+ * items that are not fixed-layout pages.
+ */
+.hitherto-content > div * {
   border-color: color-mix(in srgb, var(--text) 35%, transparent) !important;
 }
 
-.hitherto-content :is(div, p, section, blockquote, figure, table, hr, pre, h1, h2, h3, h4, h5, h6) {
+.hitherto-content
+  > div
+  :is(div, p, section, blockquote, figure, table, hr, pre, h1, h2, h3, h4, h5, h6) {
   box-sizing: border-box !important;
   max-inline-size: 100% !important;
 }
 
 /* Side margins in em grow with a heading's size, and leave it no room on a phone. */
-.hitherto-content :is(h1, h2, h3) {
+.hitherto-content > div :is(h1, h2, h3) {
   margin-inline: auto !important;
 }
 
@@ -23,7 +28,7 @@
   overflow-wrap: anywhere;
 }
 
-.hitherto-content :is(img, svg) {
+.hitherto-content > div :is(img, svg) {
   box-sizing: border-box !important;
   max-width: min(100%, var(--text-width)) !important;
   max-height: calc(var(--text-height) - 0.6em) !important;
@@ -38,11 +43,12 @@
 }
 
 /* Line art is often black on transparent, and needs a light background. */
-[data-theme='dark'] .hitherto-content :is(img[data-state='loaded'], svg) {
+[data-theme='dark'] .hitherto-content > div :is(img[data-state='loaded'], svg) {
   background: #e4e4e7;
 }
 
-.hitherto-content :is(pre, [data-verse]) {
+.hitherto-content > div[data-verse],
+.hitherto-content > div :is(pre, [data-verse]) {
   text-indent: 1.5em hanging each-line !important;
 }
 

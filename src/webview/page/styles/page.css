@@ -7,4 +7,5 @@
 @import './typography.css' layer(reader);
 @import './overrides.css' layer(reader);
 @import './marks.css' layer(reader);
+@import './fixedPages.css' layer(reader);
 @import './question.css' layer(reader);
