@@ -6,6 +6,7 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { AuthService, Services } from '@/services/services';
 import { systemClock } from '@/services/systemClock';
 
+import { addServerProbe } from './addServerProbe';
 import { addSampleLibrary } from './auth/addSampleLibrary';
 import { createEmulatorAuth } from './auth/createEmulatorAuth';
 import { createBrowserServices } from './browser/createBrowserServices';
@@ -21,9 +22,15 @@ function createPhoneServices(auth: AuthService) {
 
 export async function createDevServices() {
   const auth = createEmulatorAuth();
+  const platformServices =
+    Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices(auth);
   const services = {
-    ...(Platform.OS === 'web' ? await createBrowserServices() : createPhoneServices(auth)),
+    ...platformServices,
     auth,
+    network: addServerProbe(
+      platformServices.network,
+      `${SERVER_ADDRESSES.catalogueBaseUrl}/books/`,
+    ),
     clock: systemClock,
     isUserDeleted: createDeletedUserCheck({
       firestoreOrigin: SERVER_ADDRESSES.firestoreOrigin,
