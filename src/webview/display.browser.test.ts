@@ -147,6 +147,21 @@ describe('pagination', () => {
     expect(await reader.getVisibleText()).toMatch(/^Quayside/);
   });
 
+  test.each([
+    ['keeps text beside a narrow', 100, 'left'],
+    ['puts text below a wide', 280, 'none'],
+  ])('%s floated image', async (_, width, expectedFloat) => {
+    const reader = await openBook({
+      ...describeBook(`<p><img src="plate.svg" style="float: left" alt=""/>Cranes.</p>${FILLER}`),
+      entries: { 'OEBPS/plate.svg': createSvgImage(width, 100) },
+    });
+    await reader.sendImages();
+    await reader.goTo('start');
+
+    const image = reader.page.locator('img');
+    expect(await image.evaluate((element) => getComputedStyle(element).float)).toBe(expectedFloat);
+  });
+
   test('scales a large image to fit one page', async () => {
     const entries = { 'OEBPS/plate.svg': createSvgImage(1500, 4000) };
     const reader = await openBook({

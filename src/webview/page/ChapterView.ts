@@ -11,6 +11,7 @@ import { MarkLayer } from './MarkLayer';
 import { type Anchor, PageMap } from './PageMap';
 import { hideBlocksAfter, showAllBlocks } from './partialLayout';
 import { createQuestion } from './question';
+import { unfloatWideElements } from './wideFloats';
 
 const SLIDE_TIMING = { duration: 280, easing: 'cubic-bezier(0.2, 0.75, 0.25, 1)' };
 const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
@@ -130,6 +131,7 @@ export class ChapterView {
   private measurePages(): PageMap {
     this.element.hidden = false;
     scaleFixedPages(this.content);
+    if (!this.isVertical) unfloatWideElements(this.content);
     fitWideContent(this.content, this.isVertical);
     if (!this.isVertical) keepDropCapsWithText(this.content);
     const { items, text } = this.index;

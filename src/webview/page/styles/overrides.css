@@ -23,6 +23,12 @@
   white-space: pre-wrap !important;
 }
 
+.hitherto-content [data-unfloated] {
+  display: block !important;
+  float: none !important;
+  margin-inline: auto !important;
+}
+
 .hitherto-content [data-fitted] {
   font-size: var(--fitted-size) !important;
   overflow-wrap: anywhere;
