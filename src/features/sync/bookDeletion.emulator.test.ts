@@ -19,8 +19,8 @@ import {
   createUserWithDevices,
   requestSummary,
   runDuringNextRequest,
-  synchronizeInOrder,
-  synchronizeWithLostResponse,
+  syncInOrder,
+  syncWithLostResponse,
 } from './testing/testDevices';
 
 async function createDevicesWithFinishedBook() {
@@ -31,7 +31,7 @@ async function createDevicesWithFinishedBook() {
   await phone.storage.annotations.put(createAnnotationFields(book.id));
   await phone.storage.sessions.put(createSessionFields(book.id));
   await updateChapters(phone, book.id, [0], { isRead: true });
-  await synchronizeInOrder(phone, tablet);
+  await syncInOrder(phone, tablet);
   return { ...devices, book };
 }
 
@@ -83,7 +83,7 @@ describe('deleting a book', () => {
     await removeBookRecords(phone, book.id);
     const newDevice = await openDevice();
 
-    await synchronizeInOrder(phone, newDevice);
+    await syncInOrder(phone, newDevice);
 
     expect(newDevice.storage.books.getAll()).toEqual([otherBook]);
     expect(newDevice.storage.annotations.getAll()).toMatchObject([{ bookId: otherBook.id }]);
@@ -95,7 +95,7 @@ describe('deleting a book', () => {
     await addTestBook(tablet);
     await removeBookRecords(phone, book.id);
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     expect(tablet.storage.books.getAll()).toEqual([]);
     expect(tablet.storage.annotations.getAll()).toEqual([]);
@@ -110,7 +110,7 @@ describe('deleting a book', () => {
     await addTestBook(tablet);
     await removeBookRecords(phone, book.id);
     jest.spyOn(bookStore, 'delete').mockRejectedValueOnce(new Error('File in use'));
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
     expect(bookStore.getKeys()).toHaveLength(1);
 
     await removeOrphanFiles(await restartAccount(tablet));
@@ -122,7 +122,7 @@ describe('deleting a book', () => {
     const { phone, tablet, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     const { books, bookCompletions, sessions } = tablet.storage;
     expect(countFinishedBooks(books.getAll(), bookCompletions.getAll())).toBe(1);
@@ -161,7 +161,7 @@ describe('importing a deleted book again', () => {
     await addTestBook(phone);
     await tablet.storage.annotations.put(createAnnotationFields(book.id));
 
-    await synchronizeInOrder(phone, tablet, phone);
+    await syncInOrder(phone, tablet, phone);
 
     await expectCleanImport(phone, book.id);
     await expectCleanImport(tablet, book.id);
@@ -170,11 +170,11 @@ describe('importing a deleted book again', () => {
   it('survives a repeated upload of the deletion', async () => {
     const { phone, tablet, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
-    await synchronizeWithLostResponse(phone);
+    await syncWithLostResponse(phone);
     await syncAccount(tablet);
     await addTestBook(tablet);
 
-    await synchronizeInOrder(tablet, phone);
+    await syncInOrder(tablet, phone);
 
     await expectCleanImport(phone, book.id);
   });
@@ -187,7 +187,7 @@ describe('importing a deleted book again', () => {
     const note = createAnnotationFields(book.id);
     await newDevice.storage.annotations.put(note);
 
-    await synchronizeInOrder(phone, newDevice, phone);
+    await syncInOrder(phone, newDevice, phone);
 
     expect(phone.storage.annotations.getAll()).toMatchObject([note]);
   });
@@ -196,10 +196,10 @@ describe('importing a deleted book again', () => {
     const { phone, openDevice, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
     const slowDevice = await openDevice({ clock: createFakeClock('2001-01-01') });
-    await synchronizeInOrder(phone, slowDevice);
+    await syncInOrder(phone, slowDevice);
     await addTestBook(slowDevice);
 
-    await synchronizeInOrder(slowDevice, phone);
+    await syncInOrder(slowDevice, phone);
 
     await expectCleanImport(phone, book.id);
   });

@@ -17,8 +17,8 @@ import {
   createUserWithDevices,
   requestSummary,
   runDuringNextRequest,
-  synchronizeInOrder,
-  synchronizeWithLostResponse,
+  syncInOrder,
+  syncWithLostResponse,
 } from './testing/testDevices';
 
 async function createDevicesWithHighlight() {
@@ -26,7 +26,7 @@ async function createDevicesWithHighlight() {
   const book = await addTestBook(devices.phone);
   const highlight = createAnnotationFields(book.id);
   await devices.phone.storage.annotations.put(highlight);
-  await synchronizeInOrder(devices.phone, devices.tablet);
+  await syncInOrder(devices.phone, devices.tablet);
   return { ...devices, book, highlight };
 }
 
@@ -37,7 +37,7 @@ describe('a second device', () => {
     await phone.storage.sessions.put(createSessionFields(book.id));
     await updateChapters(phone, book.id, [0], { isRead: true });
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     expect(tablet.storage.books.getAll()).toEqual([book]);
     expect(tablet.storage.positions.get(book.id).percentBook).toBe(42);
@@ -66,7 +66,7 @@ describe('a second device', () => {
     await updatePreferences(phone, { theme: 'dark' });
     const tablet = await openDevice();
 
-    await synchronizeInOrder(tablet, phone, tablet);
+    await syncInOrder(tablet, phone, tablet);
 
     expect(getPreferences(tablet).theme).toBe('dark');
   });
@@ -76,7 +76,7 @@ describe('a second device', () => {
     await updateUser(phone, { dailyGoalMin: 45 });
     const tablet = await openDevice({ clock: createFakeClock('2026-04-01', 'Asia/Tokyo') });
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     expect(getUser(tablet)).toMatchObject({ dailyGoalMin: 45, timezone: 'Asia/Tokyo' });
   });
@@ -89,7 +89,7 @@ describe('a second device', () => {
     const expectedChapters = await loadChapters(phone, book.id);
     await addTestBook(tablet, { chapterCount: 5 });
 
-    await synchronizeInOrder(phone, tablet, phone);
+    await syncInOrder(phone, tablet, phone);
 
     for (const device of [phone, tablet]) {
       expect(device.storage.books.getAll()).toEqual([book]);
@@ -103,7 +103,7 @@ describe('a second device', () => {
     const book = await addTestBook(phone, { status: 'reading' });
     await addTestBook(tablet);
 
-    await synchronizeInOrder(tablet, phone, tablet);
+    await syncInOrder(tablet, phone, tablet);
 
     expect(tablet.storage.books.get(book.id).status).toBe('reading');
   });
@@ -115,7 +115,7 @@ describe('conflicts', () => {
     await tablet.storage.positions.put(createPositionFields(book.id, { percentBook: 10 }));
     await phone.storage.positions.put(createPositionFields(book.id, { percentBook: 60 }));
 
-    await synchronizeInOrder(phone, tablet, phone);
+    await syncInOrder(phone, tablet, phone);
 
     expect(phone.storage.positions.get(book.id).percentBook).toBe(60);
     expect(tablet.storage.positions.get(book.id).percentBook).toBe(60);
@@ -126,7 +126,7 @@ describe('conflicts', () => {
     await tablet.storage.annotations.update(highlight.id, { color: 'blue' });
     await phone.storage.annotations.remove(highlight.id);
 
-    await synchronizeInOrder(tablet, phone, tablet);
+    await syncInOrder(tablet, phone, tablet);
 
     expect(phone.storage.annotations.getAll()).toEqual([]);
     expect(tablet.storage.annotations.getAll()).toEqual([]);
@@ -147,7 +147,7 @@ describe('conflicts', () => {
     await annotations.update(highlight.id, { color: 'blue' });
     runDuringNextRequest(phone, () => annotations.update(highlight.id, { color: 'pink' }));
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     expect(tablet.storage.annotations.get(highlight.id).color).toBe('pink');
   });
@@ -157,10 +157,10 @@ describe('conflicts', () => {
     const fastDevice = await openDevice({ clock: createFakeClock('2099-01-01') });
     await syncAccount(fastDevice);
     await fastDevice.storage.annotations.update(highlight.id, { color: 'blue' });
-    await synchronizeInOrder(fastDevice, tablet);
+    await syncInOrder(fastDevice, tablet);
     await tablet.storage.annotations.update(highlight.id, { color: 'pink' });
 
-    await synchronizeInOrder(tablet, fastDevice);
+    await syncInOrder(tablet, fastDevice);
 
     const { color, updatedAt } = fastDevice.storage.annotations.get(highlight.id);
     expect(color).toBe('pink');
@@ -173,7 +173,7 @@ describe('conflicts', () => {
     await syncAccount(slowDevice);
     await slowDevice.storage.annotations.update(highlight.id, { color: 'green' });
 
-    await synchronizeInOrder(slowDevice, phone);
+    await syncInOrder(slowDevice, phone);
 
     expect(phone.storage.annotations.get(highlight.id).color).toBe('green');
   });
@@ -181,11 +181,11 @@ describe('conflicts', () => {
   it('does not undo a later edit by repeating an upload whose response was lost', async () => {
     const { phone, tablet, highlight } = await createDevicesWithHighlight();
     await phone.storage.annotations.update(highlight.id, { color: 'blue' });
-    await synchronizeWithLostResponse(phone);
+    await syncWithLostResponse(phone);
     await syncAccount(tablet);
     await tablet.storage.annotations.update(highlight.id, { color: 'pink' });
 
-    await synchronizeInOrder(tablet, phone);
+    await syncInOrder(tablet, phone);
 
     expect(phone.storage.annotations.get(highlight.id).color).toBe('pink');
   });
@@ -200,7 +200,7 @@ describe('transfer', () => {
       phone.storage.sessions.put(createSessionFields(book.id));
     }
 
-    await synchronizeInOrder(phone, tablet);
+    await syncInOrder(phone, tablet);
 
     expect(tablet.storage.sessions.getAll()).toHaveLength(sessionCount);
   });

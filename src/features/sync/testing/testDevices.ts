@@ -32,7 +32,7 @@ export async function createUserWithDevices() {
   return { serverUser, openDevice, phone: await openDevice(), tablet: await openDevice() };
 }
 
-export async function synchronizeInOrder(...devices) {
+export async function syncInOrder(...devices) {
   for (const device of devices) await syncAccount(device);
 }
 
@@ -47,7 +47,7 @@ export function runDuringNextRequest(device, action) {
   };
 }
 
-export async function synchronizeWithLostResponse(device) {
+export async function syncWithLostResponse(device) {
   runDuringNextRequest(device, () => Promise.reject(new Error('Response lost')));
   await expect(syncAccount(device)).rejects.toThrow('Response lost');
 }
