@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { buildEpub } from '@/epub/testing/buildEpub';
 
 import { setUpPreview } from './support/setUpPreview';
-import { findBookPath, tapButton } from './support/summaryActions';
+import { findBookPath } from './support/summaryActions';
+import { tapButton } from './support/tapButton';
 
 const openApp = setUpPreview();
 

@@ -1,4 +1,5 @@
 import { setUpPreview } from './support/setUpPreview';
+import { tapButton } from './support/tapButton';
 import { waitUntil } from './support/waitUntil';
 
 const openApp = setUpPreview();
@@ -6,7 +7,6 @@ const openApp = setUpPreview();
 const BOOK_TILE_NAME = /^The Drowned Bell,/;
 
 const openTab = ({ page }, name) => page.getByRole('tab', { name }).tap();
-const tapButton = ({ page }, name) => page.getByRole('button', { name }).last().tap();
 
 async function syncNow(app) {
   await openTab(app, 'Settings');

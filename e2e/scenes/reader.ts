@@ -7,14 +7,11 @@ import {
   waitForReader,
 } from '../support/readerActions';
 import type { Scene } from '../support/scene';
+import { tapButton } from '../support/tapButton';
 
 const TITLE = 'The Drowned Bell';
 const FIRST_WORDS = 'By morning the kitchen';
 const LAST_TITLE = 'High Water';
-
-function tapButton({ page }, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openChapter(app, title: string) {
   await tapControl(app, 'Contents');

@@ -1,13 +1,10 @@
 import type { Preview } from '../support/openPreview';
 import type { Scene } from '../support/scene';
+import { tapButton } from '../support/tapButton';
 
 async function openSettings({ page }: Preview): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).tap();
   await page.getByText('Up to date').waitFor();
-}
-
-function tapButton({ page }: Preview, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().tap();
 }
 
 function scrollToText({ page }: Preview, text: string | RegExp): Promise<void> {

@@ -2,7 +2,8 @@ import { buildEpub } from '../../src/epub/testing/buildEpub';
 import type { Preview } from '../support/openPreview';
 import { tapControl } from '../support/readerActions';
 import type { Scene } from '../support/scene';
-import { failFunction, findBookPath, tapButton } from '../support/summaryActions';
+import { failFunction, findBookPath } from '../support/summaryActions';
+import { tapButton } from '../support/tapButton';
 
 const MYSTERY_TITLE = 'The Drowned Bell';
 

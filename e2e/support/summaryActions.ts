@@ -1,9 +1,5 @@
 import type { Preview } from './openPreview';
 
-export function tapButton({ page }: Preview, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().tap();
-}
-
 /** Waits for the book to be stored, and returns the path of its Book details. */
 export async function findBookPath(app: Preview, title: string): Promise<string> {
   await app.page.getByRole('button', { name: new RegExp(`^${title},`) }).waitFor();
