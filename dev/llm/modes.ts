@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const modeSchema = z.enum([
+const modeSchema = z.enum([
   'normal',
   /** A valid answer in a Markdown code fence, as from a provider without `response_format`. */
   'fenced',

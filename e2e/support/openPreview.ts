@@ -14,7 +14,6 @@ const LOAD_TIMEOUT_MS = 120_000;
 export interface PreviewOptions {
   /** `empty` and `seeded` create a new account; a `TestLogin` opens a second device on one. */
   login?: 'empty' | 'seeded' | TestLogin | null;
-  timezone?: string;
 }
 
 export type Preview = Awaited<ReturnType<typeof openPreview>>;
@@ -71,14 +70,14 @@ function createControls(page: Page) {
 
 /** Opens the preview as a new phone with empty storage, and signs in unless `login` is null. */
 export async function openPreview(browser: Browser, options: PreviewOptions = {}) {
-  const { login: loginOption = 'empty', timezone = 'Europe/London' } = options;
+  const { login: loginOption = 'empty' } = options;
   const context = await browser.newContext({
     viewport: SCREEN_SIZES.phone.viewport,
     deviceScaleFactor: 2,
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
-    timezoneId: timezone,
+    timezoneId: 'Europe/London',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);

@@ -6,7 +6,6 @@ import * as accountModule from '@/storage/account';
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 
-import { createFakeWebView } from './createFakeWebView';
 import { SERVER_URLS, stubHttpRequests } from './stubHttpRequests';
 
 const { openAccount } = accountModule;
@@ -39,11 +38,10 @@ async function mountRoutes(services, initialUrl: string): Promise<void> {
  */
 export async function renderApp(options = {}) {
   const { user = TEST_USER, seed, url = '/', handlers = {}, ...serviceOverrides } = options;
-  const { ReaderWebView, ...webView } = createFakeWebView();
   const services = {
     ...createFakeServices(user),
     ...SERVER_URLS,
-    ReaderWebView,
+    ReaderWebView: () => null,
     ...serviceOverrides,
   };
   const getRequests = stubHttpRequests(handlers);
@@ -51,7 +49,6 @@ export async function renderApp(options = {}) {
 
   const app = {
     services,
-    webView,
     handlers,
     getRequests,
     seeded,
@@ -61,7 +58,6 @@ export async function renderApp(options = {}) {
     async restart(nextUrl = '/') {
       screen.unmount();
       await act(async () => app.account?.storage.writeQueue.close());
-      webView.hostMessages.length = 0;
       await mountRoutes(services, nextUrl);
     },
   };
