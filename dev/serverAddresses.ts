@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { PROJECT_ID } from './emulators/projectId';
+import { LOOPBACK_HOST } from './server/ports';
 
-const LOOPBACK_HOST = '127.0.0.1';
 /** The Android emulator's alias for the loopback interface of its computer. */
 const ANDROID_EMULATOR_HOST = '10.0.2.2';
 

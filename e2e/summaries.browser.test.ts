@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildEpub } from '@/epub/testing/buildEpub';
 
+import { createUpload } from './support/createUpload';
 import { setUpPreview } from './support/setUpPreview';
 import { findBookPath } from './support/summaryActions';
 import { tapButton } from './support/tapButton';
@@ -18,10 +19,10 @@ async function openSummaries() {
         `Emma said she had carried the ${tag}x${number} lantern to her ${destination}.`,
     ),
   }));
-  const buffer = Buffer.from(await buildEpub({ title: 'Lanterns', chapters }));
+  const upload = createUpload('lanterns.epub', await buildEpub({ title: 'Lanterns', chapters }));
 
   const app = await openApp();
-  await app.importFiles({ name: 'lanterns.epub', mimeType: 'application/epub+zip', buffer });
+  await app.importFiles(upload);
   await app.page.getByText('Added to your library').waitFor();
   const bookPath = await findBookPath(app, 'Lanterns');
   await app.navigate(`${bookPath}/summaries`);

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import firebaseConfig from '../../firebase.json';
+import { LOOPBACK_HOST } from '../server/ports';
 import { findFreePorts } from './findFreePorts';
 
 export interface EmulatorPorts {
@@ -19,7 +20,6 @@ export interface LlmSettings {
 }
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const LOOPBACK_HOST = '127.0.0.1';
 
 /** Only Auth and Functions listen on `host`: the app reaches nothing else directly. */
 async function createEmulatorConfig(host: string, ports: EmulatorPorts) {

@@ -1,4 +1,5 @@
 import { buildEpub } from '../../src/epub/testing/buildEpub';
+import { createUpload } from '../support/createUpload';
 import type { Preview } from '../support/openPreview';
 import { tapControl } from '../support/readerActions';
 import type { Scene } from '../support/scene';
@@ -187,8 +188,8 @@ export const scenes: Scene[] = [
         'A habit is a fence that we put up in a clear moment, and things are calm.',
       );
       const chapters = [{ title: 'On Habit', paragraphs }, { title: 'On Rest' }];
-      const buffer = Buffer.from(await buildEpub({ title: 'Essays', chapters }));
-      await app.importFiles({ name: 'essays.epub', mimeType: 'application/epub+zip', buffer });
+      const bytes = await buildEpub({ title: 'Essays', chapters });
+      await app.importFiles(createUpload('essays.epub', bytes));
       await waitForText(app, 'Added to your library');
       const bookPath = await findBookPath(app, 'Essays');
       await app.navigate(`${bookPath}/summaries`);

@@ -34,3 +34,10 @@ export function stubHttpRequests(handlers) {
     return requests.filter((request) => request.name === name).map(({ body }) => body);
   };
 }
+
+/** Returns a handler that responds with the error `code`. */
+export function failWith(code) {
+  return () => {
+    throw { code };
+  };
+}

@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { AI_HANDLERS, failWith, holdResponses } from '@/features/summaries/testing/aiHandlers';
+import { AI_HANDLERS, holdResponses } from '@/features/summaries/testing/aiHandlers';
 import { createCharacter, createInsight } from '@/features/summaries/testing/aiRecords';
-import { countAiRequests, renderBookScreen } from '@/features/summaries/testing/renderBookScreen';
+import {
+  countAiRequests,
+  RECAPPED_BOOK,
+  renderBookScreen,
+} from '@/features/summaries/testing/renderBookScreen';
 import { updateChapters } from '@/storage/chapters';
 import { pressButton } from '@/testing/pressButton';
+import { failWith } from '@/testing/stubHttpRequests';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
-
-const BOOK_WITH_INSIGHTS = { summarisedCount: 2, hasResults: true };
 
 const renderInsights = (options) => renderBookScreen('insights', options);
 
@@ -64,7 +67,7 @@ describe('generating Insights', () => {
   });
 
   it('makes no request after 2 more chapters', async () => {
-    const app = await renderInsights({ book: { ...BOOK_WITH_INSIGHTS, readCount: 4 } });
+    const app = await renderInsights({ book: { ...RECAPPED_BOOK, readCount: 4 } });
 
     await screen.findByText('Through Chapter 2');
 
@@ -72,7 +75,7 @@ describe('generating Insights', () => {
   });
 
   it('regenerates on opening after 3 more chapters', async () => {
-    await renderInsights({ book: { ...BOOK_WITH_INSIGHTS, readCount: 5 } });
+    await renderInsights({ book: { ...RECAPPED_BOOK, readCount: 5 } });
 
     expect(await screen.findByText('Through Chapter 5')).toBeOnTheScreen();
   });

@@ -6,6 +6,7 @@ import { setChaptersRead } from '@/features/books/bookStatus';
 import { AI_PERMISSION } from '@/storage/deviceSettings';
 import { addTestBook } from '@/storage/testing/testRecords';
 import { renderApp } from '@/testing/renderApp';
+import { failWith } from '@/testing/stubHttpRequests';
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 import { createFakeClock } from '@dev/fakes/createFakeClock';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
@@ -24,10 +25,6 @@ const OUTDATED_PERSONALITY = createPersonality(
   { ...EMPTY_EVIDENCE, morningPercent: 80 },
   NOW - PERSONALITY_REFRESH_INTERVAL_MS,
 );
-
-function failWithTimeout() {
-  throw { code: 'timeout' };
-}
 
 function renderPersonality({
   readIndexes = [0, 1, 2],
@@ -89,7 +86,7 @@ it('replaces a result that is a week old', async () => {
 });
 
 it('keeps the old result when an update fails', async () => {
-  await renderPersonality({ stored: OUTDATED_PERSONALITY, respond: failWithTimeout });
+  await renderPersonality({ stored: OUTDATED_PERSONALITY, respond: failWith('timeout') });
   await findButton('Try again');
   expect(screen.getByText('The Morning Lark')).toBeOnTheScreen();
 });
@@ -104,7 +101,7 @@ it('waits for a connection', async () => {
 });
 
 it('offers a retry after a timeout', async () => {
-  const app = await renderPersonality({ respond: failWithTimeout });
+  const app = await renderPersonality({ respond: failWith('timeout') });
   const retryButton = await findButton('Try again');
   app.handlers.personality = () => NIGHT_PERSONALITY;
   fireEvent.press(retryButton);

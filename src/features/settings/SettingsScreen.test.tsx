@@ -4,13 +4,9 @@ import { AppState } from 'react-native';
 import { acceptUploads } from '@/features/sync/testing/acceptUploads';
 import { AI_PERMISSION } from '@/storage/deviceSettings';
 import { getPreferences, getUser } from '@/storage/profile';
+import { failWith } from '@/testing/stubHttpRequests';
 
-import {
-  addAnnotatedBooks,
-  failRequest,
-  pressControl,
-  renderSettings,
-} from './testing/renderSettings';
+import { addAnnotatedBooks, pressControl, renderSettings } from './testing/renderSettings';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants').default,
@@ -74,7 +70,7 @@ describe('reading', () => {
 
 describe('sync', () => {
   test('recovers from a failure with Sync now', async () => {
-    const app = await renderSettings({ handlers: { syncRecords: failRequest } });
+    const app = await renderSettings({ handlers: { syncRecords: failWith('internal') } });
     await screen.findByText('Couldn’t sync');
     app.handlers.syncRecords = acceptUploads;
 

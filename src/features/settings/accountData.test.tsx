@@ -1,13 +1,9 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
+import { failWith } from '@/testing/stubHttpRequests';
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 
-import {
-  addAnnotatedBooks,
-  failRequest,
-  pressControl,
-  renderSettings,
-} from './testing/renderSettings';
+import { addAnnotatedBooks, pressControl, renderSettings } from './testing/renderSettings';
 
 describe('Delete my data', () => {
   const hasStoredBooks = ({ services }) =>
@@ -46,7 +42,7 @@ describe('Delete my data', () => {
   test('keeps local data after a server failure, and can be retried', async () => {
     const app = await renderSettings({
       seed: addAnnotatedBooks,
-      handlers: { deleteMyData: failRequest },
+      handlers: { deleteMyData: failWith('internal') },
     });
     await pressControl('button', 'Delete my data');
     await pressControl('button', 'Delete everything');
@@ -78,7 +74,7 @@ describe('sign-out', () => {
   async function signOutWithUnsyncedBooks() {
     const app = await renderSettings({
       seed: addAnnotatedBooks,
-      handlers: { syncRecords: failRequest },
+      handlers: { syncRecords: failWith('internal') },
     });
     await pressControl('button', 'Sign out');
     await pressControl('button', 'Sign out');

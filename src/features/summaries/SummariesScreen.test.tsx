@@ -5,17 +5,19 @@ import { setHasBookFile } from '@/storage/bookFiles';
 import { createPositionFields } from '@/storage/testing/testRecords';
 import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
+import { failWith } from '@/testing/stubHttpRequests';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 
 import { addReadBook } from './testing/addReadBook';
-import { AI_HANDLERS, failWith, holdResponses } from './testing/aiHandlers';
+import { AI_HANDLERS, holdResponses } from './testing/aiHandlers';
 import { createChapterSummary } from './testing/aiRecords';
-import { countAiRequests, renderBookScreen } from './testing/renderBookScreen';
-
-const RECAPPED_BOOK = { summarisedCount: 2, hasResults: true };
-
-const renderSummaries = (options) => renderBookScreen('summaries', options);
-const requestStory = (options) => renderBookScreen('summaries?story=1', options);
+import {
+  countAiRequests,
+  RECAPPED_BOOK,
+  renderBookScreen,
+  renderSummaries,
+  requestStory,
+} from './testing/renderBookScreen';
 
 describe('a chapter', () => {
   it('acceptance check 5: Summarise shows and caches a summary, and chapter 5 is locked', async () => {

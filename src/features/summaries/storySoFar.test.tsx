@@ -3,18 +3,19 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import { updateChapters } from '@/storage/chapters';
 import { pressButton } from '@/testing/pressButton';
+import { failWith } from '@/testing/stubHttpRequests';
 import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 
-import { AI_HANDLERS, failChapters, failWith, holdResponses } from './testing/aiHandlers';
+import { AI_HANDLERS, failChapters, holdResponses } from './testing/aiHandlers';
 import { createStory } from './testing/aiRecords';
-import { countAiRequests, renderBookScreen } from './testing/renderBookScreen';
+import {
+  countAiRequests,
+  RECAPPED_BOOK,
+  renderSummaries,
+  requestStory,
+} from './testing/renderBookScreen';
 
 jest.mock('expo-keep-awake');
-
-const RECAPPED_BOOK = { summarisedCount: 2, hasResults: true };
-
-const renderSummaries = (options) => renderBookScreen('summaries', options);
-const requestStory = (options) => renderBookScreen('summaries?story=1', options);
 
 describe('Story so far', () => {
   const readThirdChapter = (account, book) =>

@@ -25,7 +25,3 @@ export async function pressControl(role, name) {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => fireEvent.press(control));
 }
-
-export function failRequest() {
-  throw { code: 'internal' };
-}

@@ -6,11 +6,11 @@ import { updateChapters } from '@/storage/chapters';
 import { AI_PERMISSION } from '@/storage/deviceSettings';
 import { openTestAccount, restartAccount } from '@/storage/testing/openTestAccount';
 import { createPositionFields } from '@/storage/testing/testRecords';
-import { SERVER_URLS, stubHttpRequests } from '@/testing/stubHttpRequests';
+import { failWith, SERVER_URLS, stubHttpRequests } from '@/testing/stubHttpRequests';
 
 import { getSummaryPlan } from '../planning/storedPlan';
 import { addReadBook } from '../testing/addReadBook';
-import { AI_HANDLERS, failChapters, failWith, holdResponses } from '../testing/aiHandlers';
+import { AI_HANDLERS, failChapters, holdResponses } from '../testing/aiHandlers';
 import { createSummaryRunner } from './createSummaryRunner';
 
 const stopFunctions = [];

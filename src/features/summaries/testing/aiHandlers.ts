@@ -58,9 +58,3 @@ export function failChapters(chapterIndexes, code = 'generationFailed') {
     return AI_HANDLERS.summariseChapter(request);
   };
 }
-
-export function failWith(code) {
-  return () => {
-    throw { code };
-  };
-}

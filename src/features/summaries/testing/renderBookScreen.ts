@@ -3,6 +3,8 @@ import { renderApp } from '@/testing/renderApp';
 import { addReadBook } from './addReadBook';
 import { AI_HANDLERS } from './aiHandlers';
 
+export const RECAPPED_BOOK = { summarisedCount: 2, hasResults: true };
+
 /**
  * Opens `/book/<id>/<route>` for a book made by `addReadBook(account, options.book)`.
  * `options.prepare(account, book)` writes further records; other options go to `renderApp`.
@@ -21,6 +23,9 @@ export function renderBookScreen(route, { book, prepare, handlers, ...options } 
     },
   });
 }
+
+export const renderSummaries = (options) => renderBookScreen('summaries', options);
+export const requestStory = (options) => renderBookScreen('summaries?story=1', options);
 
 export function countAiRequests(app) {
   return Object.keys(AI_HANDLERS).flatMap((name) => app.getRequests(name)).length;
