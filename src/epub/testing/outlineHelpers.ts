@@ -32,3 +32,8 @@ export function describeOneFile(...parts: string[]) {
 export function describeChapters(...titles: string[]) {
   return { chapters: titles.map((title) => ({ title })) };
 }
+
+/** The table of contents entries and the markup of two numbered chapters in `book.xhtml`. */
+export const CHAPTER_LINKS = [linkToSection('Chapter 1'), linkToSection('Chapter 2')];
+export const CHAPTERS =
+  buildSection('Chapter 1', { wordCount: 600 }) + buildSection('Chapter 2', { wordCount: 600 });
