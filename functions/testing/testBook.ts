@@ -39,27 +39,40 @@ export async function createTestBook() {
       return user.post(name, { bookId, uptoChapter, chapterSummaries, ...fields });
     };
 
+  const summariseChapter = (chapterIndex, fields = {}) =>
+    user.post('summariseChapter', {
+      bookId,
+      chapterIndex,
+      uptoChapter: chapterIndex,
+      text: createText(chapterIndex),
+      ...fields,
+    });
+  const requestStory = postSummaries('storySoFar');
+  const countLlmCalls = async () => (await fakeLlm.getRequests(marker)).length;
+
   return {
     user,
     bookId,
     marker,
     createText,
     createSummaries,
-    summariseChapter: (chapterIndex, fields = {}) =>
-      user.post('summariseChapter', {
-        bookId,
-        chapterIndex,
-        uptoChapter: chapterIndex,
-        text: createText(chapterIndex),
-        ...fields,
-      }),
-    requestStory: postSummaries('storySoFar'),
+    summariseChapter,
+    getSummary: async (chapterIndex, fields?) =>
+      (await summariseChapter(chapterIndex, fields)).body.summary,
+    requestStory,
+    getStory: async (chapterSummaries, fields?) =>
+      (await requestStory(chapterSummaries, fields)).body.summary,
     requestInsights: postSummaries('insights'),
     setLlmRule: (rule) => fakeLlm.setRule({ match: marker, ...rule }),
     removeLlmRule: () => fakeLlm.removeRule(marker),
     waitForLlmRequest: () => fakeLlm.waitForRequests(marker),
     getLlmRequests: () => fakeLlm.getRequests(marker),
-    countLlmCalls: async () => (await fakeLlm.getRequests(marker)).length,
+    countLlmCalls,
+    async countLlmCallsDuring(action) {
+      const previousCount = await countLlmCalls();
+      await action();
+      return (await countLlmCalls()) - previousCount;
+    },
   };
 }
 

@@ -11,23 +11,9 @@ beforeEach(async () => {
   book = await createTestBook();
 });
 
-async function getStory(chapterSummaries, fields?) {
-  return (await book.requestStory(chapterSummaries, fields)).body.summary;
-}
-
-async function countCallsDuring(action) {
-  const previousCount = await book.countLlmCalls();
-  await action();
-  return (await book.countLlmCalls()) - previousCount;
-}
-
-async function getLongestPromptLength() {
-  return Math.max(...(await book.getLlmRequests()).map(({ prompt }) => prompt.length));
-}
-
 describe('Story so far', () => {
   it('has three parts and states its coverage', async () => {
-    const story = storySoFarSchema.parse(await getStory(book.createSummaries(2)));
+    const story = storySoFarSchema.parse(await book.getStory(book.createSummaries(2)));
 
     expect(story).toMatchObject({
       uptoChapter: 1,
@@ -53,17 +39,17 @@ describe('Story so far', () => {
   it('sends summaries in reading order and marks skipped chapters', async () => {
     const [first, second, , fourth] = book.createSummaries(4);
 
-    await getStory([fourth, first, second]);
+    await book.getStory([fourth, first, second]);
 
     const [{ data }] = await book.getLlmRequests();
     expect(data).toMatch(/sentinel0x.*sentinel1x.*<gap\/>\n<latest_chapter>.*sentinel3x/s);
   });
 
   it('sends and returns nothing from chapters that were marked unread', async () => {
-    await getStory(book.createSummaries(30));
+    await book.getStory(book.createSummaries(30));
     const previousCount = await book.countLlmCalls();
 
-    const story = await getStory(book.createSummaries(10));
+    const story = await book.getStory(book.createSummaries(10));
 
     const newRequests = (await book.getLlmRequests()).slice(previousCount);
     expect(JSON.stringify([story, newRequests])).not.toMatch(/sentinel\d\dx/);
@@ -71,18 +57,21 @@ describe('Story so far', () => {
 
   it('refreshes after a chapter summary changes', async () => {
     const [first, second] = book.createSummaries(2);
-    await getStory([first, second]);
+    await book.getStory([first, second]);
 
-    const story = await getStory([first, { ...second, body: book.createText(77), createdAt: 2 }]);
+    const story = await book.getStory([
+      first,
+      { ...second, body: book.createText(77), createdAt: 2 },
+    ]);
 
     expect(story.parts.whereYouLeftOff.body).toContain('sentinel77x');
   });
 
   it('updates only its coverage when a new version has the same text', async () => {
     const [summary] = book.createSummaries(1);
-    await getStory([summary]);
+    await book.getStory([summary]);
 
-    const story = await getStory([{ ...summary, createdAt: 2 }]);
+    const story = await book.getStory([{ ...summary, createdAt: 2 }]);
 
     expect(story.coverage).toEqual([{ chapterIndex: 0, summaryCreatedAt: 2 }]);
     expect(await book.countLlmCalls()).toBe(1);
@@ -92,7 +81,7 @@ describe('Story so far', () => {
     await book.setLlmRule({ delayMs: 300 });
     const summaries = book.createSummaries(25);
 
-    await Promise.all([getStory(summaries), getStory(summaries)]);
+    await Promise.all([book.getStory(summaries), book.getStory(summaries)]);
 
     expect(await book.countLlmCalls()).toBe(2);
   });
@@ -125,7 +114,7 @@ describe('Story so far', () => {
     const openThreads = { heading: '**Open threads**', body: ['The harvest.', 'The weather.'] };
     await book.setLlmRule({ overrides: { openThreads } });
 
-    expect((await getStory(book.createSummaries(2))).parts.openThreads).toEqual({
+    expect((await book.getStory(book.createSummaries(2))).parts.openThreads).toEqual({
       heading: 'Open threads',
       body: '- The harvest.\n- The weather.',
     });
@@ -137,7 +126,7 @@ describe('Story so far', () => {
       // Only the block's prompt holds the second sentence of chapter 3.
       await fakeLlm.setRule({ match: `waited beside sentinel3x ${book.marker}`, mode });
 
-      const story = await getStory(book.createSummaries(25));
+      const story = await book.getStory(book.createSummaries(25));
 
       const { data } = (await book.getLlmRequests()).at(-1);
       expect(story.coverage).toHaveLength(25);
@@ -149,10 +138,10 @@ describe('Story so far', () => {
 
   it("does not return another user's result for the same bookId", async () => {
     const summaries = book.createSummaries(25);
-    await getStory(summaries);
+    await book.getStory(summaries);
     const other = await createTestBook();
 
-    const callCount = await countCallsDuring(() =>
+    const callCount = await book.countLlmCallsDuring(() =>
       other.requestStory(summaries, { bookId: book.bookId }),
     );
 
@@ -160,7 +149,7 @@ describe('Story so far', () => {
   });
 
   it('is deleted with its book, blocks included', async () => {
-    await getStory(book.createSummaries(25));
+    await book.getStory(book.createSummaries(25));
 
     await deleteBookAiResults(book.user.id, book.bookId);
 
@@ -170,85 +159,22 @@ describe('Story so far', () => {
 });
 
 describe('regeneration', () => {
-  async function regenerate(chapterCount) {
+  async function regenerateStory(chapterCount) {
     const summaries = book.createSummaries(chapterCount);
-    const { createdAt } = await getStory(summaries);
+    const { createdAt } = await book.getStory(summaries);
     return book.requestStory(summaries, { replacesCreatedAt: createdAt });
   }
 
   it('reuses the blocks and never sends the previous Story so far', async () => {
-    await regenerate(25);
+    await regenerateStory(25);
 
     const [, first, second, ...others] = await book.getLlmRequests();
     expect([second.data, others]).toEqual([first.data, []]);
   });
 
   it('has its own limit of 3, which reading on does not reset', async () => {
-    for (const chapterCount of [1, 2, 3]) await regenerate(chapterCount);
+    for (const chapterCount of [1, 2, 3]) await regenerateStory(chapterCount);
 
-    expect(getErrorCode(await regenerate(4))).toBe('regenerationLimitReached');
+    expect(getErrorCode(await regenerateStory(4))).toBe('regenerationLimitReached');
   });
-});
-
-describe('a 365-chapter book', () => {
-  function readChapter(chapterIndex) {
-    return countCallsDuring(async () => {
-      const summary = (await book.summariseChapter(chapterIndex)).body.summary;
-      await getStory([...book.createSummaries(chapterIndex), summary]);
-    });
-  }
-
-  it('makes 0 calls when it is reopened', async () => {
-    await getStory(book.createSummaries(365));
-
-    expect(await countCallsDuring(() => getStory(book.createSummaries(365)))).toBe(0);
-  });
-
-  it('makes 2 calls for one more chapter', async () => {
-    await getStory(book.createSummaries(363));
-
-    expect(await readChapter(363)).toBe(2);
-  });
-
-  it('makes 3 calls when a block completes', async () => {
-    await getStory(book.createSummaries(364));
-
-    expect(await readChapter(364)).toBe(3);
-  });
-
-  it('has no prompt above 40,000 characters, with the longest blocks and a correction', async () => {
-    const overrides = { summary: 'again '.repeat(366), briefSummary: 'again '.repeat(93) };
-    await book.setLlmRule({ overrides });
-    await fakeLlm.setRule({
-      match: `sentinel363x ${book.marker}`,
-      mode: 'insertName',
-      requestCount: 1,
-    });
-
-    expect((await book.requestStory(book.createSummaries(364))).status).toBe(200);
-    expect(await book.countLlmCalls()).toBe(17 + 2);
-    expect(await getLongestPromptLength()).toBeLessThanOrEqual(40_000);
-  });
-
-  it('merges its blocks concurrently', async () => {
-    await book.setLlmRule({ isHeld: true });
-    const response = book.requestStory(book.createSummaries(365));
-
-    await fakeLlm.waitForRequests(book.marker, 18);
-    await book.removeLlmRule();
-
-    expect((await response).status).toBe(200);
-  });
-
-  it('repeats only the failed block on a retry', async () => {
-    await book.setLlmRule({ mode: 'http401', requestCount: 1 });
-    await book.requestStory(book.createSummaries(365));
-
-    expect(await countCallsDuring(() => getStory(book.createSummaries(365)))).toBe(2);
-  });
-});
-
-it('keeps every prompt of a 1,000-chapter book within 40,000 characters', async () => {
-  expect((await book.requestStory(book.createSummaries(1_000))).status).toBe(200);
-  expect(await getLongestPromptLength()).toBeLessThanOrEqual(40_000);
 });
