@@ -6,7 +6,7 @@ import { setUpPreview } from './support/setUpPreview';
 
 const openApp = setUpPreview();
 
-async function dragFinger(page: Page, start, offset): Promise<void> {
+async function dispatchTouchDrag(page: Page, start, offset): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
@@ -27,7 +27,7 @@ async function openProgressChart() {
 
 it('selects a day when the chart is dragged sideways', async () => {
   const { page, chart, center } = await openProgressChart();
-  await dragFinger(page, center, { x: -160, y: 0 });
+  await dispatchTouchDrag(page, center, { x: -160, y: 0 });
   await page.getByText(/^0% on /).waitFor();
   expect(await chart.getAttribute('aria-valuetext')).toMatch(/^0% on /);
 });
@@ -35,7 +35,7 @@ it('selects a day when the chart is dragged sideways', async () => {
 it('scrolls, and keeps the selection, when the chart is dragged upwards', async () => {
   const { page, chart, center } = await openProgressChart();
   const selection = await chart.getAttribute('aria-valuetext');
-  await dragFinger(page, center, { x: 0, y: -250 });
+  await dispatchTouchDrag(page, center, { x: 0, y: -250 });
   await page.waitForFunction(
     (limit) => document.querySelector('[role=slider]').getBoundingClientRect().bottom < limit,
     center.y,

@@ -13,10 +13,15 @@ async function createStoreInMode(mode) {
 
 afterEach(() => jest.useRealTimers());
 
-test('the refusing mode rejects writes and serves reads', async () => {
+test('the refusing mode rejects writes', async () => {
   const store = await createStoreInMode('refusing');
 
   await expect(store.put(KEY, BYTES)).rejects.toThrow('refused');
+});
+
+test('the refusing mode serves reads', async () => {
+  const store = await createStoreInMode('refusing');
+
   await expect(store.get(KEY)).resolves.toBe(BYTES);
 });
 

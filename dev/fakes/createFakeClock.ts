@@ -1,4 +1,4 @@
-/** A clock that stands still until a test moves it. `time` is an ISO 8601 string. */
+/** A clock that changes only when a test sets or advances it. `time` is an ISO 8601 string. */
 export function createFakeClock(time = '2026-03-11T19:00:00Z', timezone = 'Europe/London') {
   let currentTime = Date.parse(time);
   let currentTimezone = timezone;

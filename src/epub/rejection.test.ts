@@ -167,7 +167,7 @@ describe('a mutated EPUB either opens completely or is refused', () => {
       path: fc.constantFrom(
         ...Object.keys(original).filter((path) => typeof original[path] === 'string'),
       ),
-      position: fc.nat(999),
+      offsetPermille: fc.nat(999),
       deleteCount: fc.nat(40),
       insertion: fc.constantFrom(
         '',
@@ -192,8 +192,8 @@ describe('a mutated EPUB either opens completely or is refused', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(change, { minLength: 1, maxLength: 6 }), async (changes) => {
         const entries = { ...original };
-        for (const { path, position, deleteCount, insertion } of changes) {
-          const offset = Math.floor((entries[path].length * position) / 1000);
+        for (const { path, offsetPermille, deleteCount, insertion } of changes) {
+          const offset = Math.floor((entries[path].length * offsetPermille) / 1000);
           entries[path] =
             entries[path].slice(0, offset) + insertion + entries[path].slice(offset + deleteCount);
         }

@@ -30,7 +30,7 @@ describe('writes', () => {
     expect(storage.annotations.getAll()).toEqual(annotations.getAll());
   });
 
-  it('stamp updatedAt with the current time', () => {
+  it('set updatedAt to the current time', () => {
     account.services.clock.advanceTime(5_000);
 
     annotations.update(highlight.id, { color: 'blue' });
@@ -38,7 +38,7 @@ describe('writes', () => {
     expect(annotations.get(highlight.id).updatedAt).toBe(account.services.clock.getTime());
   });
 
-  it('stamp updatedAt above the previous version after the clock moves back', () => {
+  it('set updatedAt above the previous version after the clock moves back', () => {
     const { updatedAt } = annotations.get(highlight.id);
     account.services.clock.setTime('2001-01-01');
 
@@ -47,7 +47,7 @@ describe('writes', () => {
     expect(annotations.get(highlight.id).updatedAt).toBe(updatedAt + 1);
   });
 
-  it('leave updatedAt alone when no value changes', () => {
+  it('keep updatedAt when no value changes', () => {
     const record = annotations.get(highlight.id);
 
     annotations.update(highlight.id, { color: highlight.color });
@@ -89,7 +89,7 @@ describe('remove', () => {
     ]);
   });
 
-  it('is undone by a put that outranks the tombstone', () => {
+  it('is undone by a put that is newer than the tombstone', () => {
     annotations.remove(highlight.id);
     const tombstone = annotations.replica.getEntry(highlight.id).record;
 

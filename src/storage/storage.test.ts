@@ -26,7 +26,7 @@ describe('a new account', () => {
     expect(getUser(account).dailyGoalMin).toBe(10);
   });
 
-  it('has defaults that any edit outranks', async () => {
+  it('has defaults that are older than any edit', async () => {
     const account = await openTestAccount();
 
     expect([getUser(account).updatedAt, getPreferences(account).updatedAt]).toEqual([0, 0]);
@@ -73,7 +73,7 @@ describe('damaged data', () => {
     for (const title of ['Emma', 'Persuasion', 'Sanditon']) await addTestBook(account, { title });
   });
 
-  it('costs only the record that violates its schema', async () => {
+  it('loses only the record that violates its schema', async () => {
     editStoredValue(account, '/books/', (page) =>
       page.replace('"title":"Persuasion"', '"title":7'),
     );
@@ -81,7 +81,7 @@ describe('damaged data', () => {
     expect(getTitles(await restartAccount(account))).toEqual(['Emma', 'Sanditon']);
   });
 
-  it('costs only the last record of a truncated value', async () => {
+  it('loses only the last record of a truncated value', async () => {
     editStoredValue(account, '/books/', (page) => page.slice(0, page.indexOf('Sanditon')));
 
     expect(getTitles(await restartAccount(account))).toEqual(['Emma', 'Persuasion']);
@@ -102,13 +102,13 @@ describe('damaged data', () => {
     ]);
   });
 
-  it('gives way to the default preferences', async () => {
+  it('falls back to the default preferences', async () => {
     editStoredValue(account, '/preferences/', () => 'null');
 
     expect(getPreferences(await restartAccount(account)).fontSize).toBe(18);
   });
 
-  it("gives way to a device value's default", async () => {
+  it("falls back to a device value's default", async () => {
     const value = { name: 'count', schema: z.number(), defaultValue: 0 };
     await account.storage.deviceValues.set(value, 3);
     editStoredValue(account, '/device/count', () => '"three"');

@@ -66,7 +66,7 @@ export function detectMood(text: string): { tone: Tone; intensity: number } {
   return { tone, intensity: BASE_INTENSITY_BY_TONE[tone] + (isExcited ? 1 : 0) };
 }
 
-/** A narrative speaks of others in the past; an essay speaks of us in the present. */
+/** Compares third-person, past-tense words and quotations with first-person, present-tense words. */
 export function isNarrative(text: string): boolean {
   const narrativeCount = countMatches(text, /\b(?:said|was|had|he|she|her|his|him)\b/gi);
   const reflectiveCount = countMatches(text, /\b(?:is|are|we|thou|thy|things?|ought|I)\b/gi);

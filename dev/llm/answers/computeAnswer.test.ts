@@ -9,37 +9,37 @@ It was dark before Anna dared to ask what the warning had been.`;
 const ESSAY = `We are disturbed by our opinions of things, and things are not in our power.
 What is in our power is the use that we make of each impression.`;
 
-function summarise(text, instructions = '') {
-  return computeAnswer(`${instructions} "characterNames":`, formatData('chapter_text', text));
+function summariseText(text) {
+  return computeAnswer('"characterNames":', formatData('chapter_text', text));
 }
 
-function recap(text) {
+function writeStory(text) {
   return computeAnswer('"whereYouLeftOff":', formatData('latest_chapter', text));
 }
 
 it('extracts narration and leaves out the heading and speech', () => {
   const [, first, , second, third] = NARRATIVE.split('\n');
 
-  expect(summarise(NARRATIVE).summary).toBe(`${first} ${second} ${third}`);
+  expect(summariseText(NARRATIVE).summary).toBe(`${first} ${second} ${third}`);
 });
 
 it('lists people by their fullest name, and no places', () => {
-  expect(summarise(NARRATIVE).characterNames).toEqual(['Mrs. Thorne', 'Anna Reed']);
+  expect(summariseText(NARRATIVE).characterNames).toEqual(['Mrs. Thorne', 'Anna Reed']);
 });
 
 it('derives the tone from the text', () => {
-  expect(summarise(NARRATIVE).tone).toBe('tense');
+  expect(summariseText(NARRATIVE).tone).toBe('tense');
 });
 
 it('gives an essay the headings of non-fiction', () => {
-  expect(recap(ESSAY)).toMatchObject({
+  expect(writeStory(ESSAY)).toMatchObject({
     bookKind: 'nonFiction',
     story: { heading: 'The ideas so far' },
   });
 });
 
 it("writes headings in the book's language", () => {
-  expect(recap('Павел привёз Машу в крепость.')).toMatchObject({
+  expect(writeStory('Павел привёз Машу в крепость.')).toMatchObject({
     language: 'ru',
     story: { heading: 'Что уже произошло' },
   });

@@ -14,7 +14,7 @@ const IDENTITY_STATEMENT =
 function groupCharacters(data: string) {
   const chapterCounts = getElementTexts(data, 'chapter_count').map(Number);
   const chapterCountsByName = new Map(
-    getElementTexts(data, 'name').map((name, position) => [name, chapterCounts[position]]),
+    getElementTexts(data, 'name').map((name, index) => [name, chapterCounts[index]]),
   );
   return groupNameForms([...chapterCountsByName.keys()])
     .map((forms) => ({

@@ -3,7 +3,7 @@ import { countMatches, measureText, shortenText, splitSentences, type Sentence }
 
 const CONTENT_WORD = /\p{Ll}{5,}|\p{Lo}{2}/gu;
 const COMPLETE_SENTENCE = /^[^\p{Ll}].*[.!?。！？]["”’»」』]?$/su;
-/** Openings that lean on the sentence before, which an extract may not keep. */
+/** Openings that refer to the previous sentence, which an extract may omit. */
 const DEPENDENT_OPENING =
   /^(?:And|But|For|He|Her|His|It|Nor|Or|She|So|Such|That|The other|Their|Then|These|They|This|Yet)\b/;
 /** The opening usually sets the scene. It follows a heading, which scores too low to be chosen. */
@@ -50,10 +50,10 @@ export function extractSentences(
   { sentenceCount, maxLength, variantIndex = 0 }: ExtractOptions,
 ): string[] {
   const scoreSentence = createScorer(text);
-  const sentences = splitSentences(text).map((sentence, position) => ({
+  const sentences = splitSentences(text).map((sentence, sentenceIndex) => ({
     text: shortenText(sentence.text, Math.min(maxLength, MAX_SENTENCE_LENGTH)),
-    position,
-    score: scoreSentence(sentence) + (position < OPENING_SENTENCE_COUNT ? OPENING_BONUS : 0),
+    sentenceIndex,
+    score: scoreSentence(sentence) + (sentenceIndex < OPENING_SENTENCE_COUNT ? OPENING_BONUS : 0),
   }));
   const bestScore = Math.max(...sentences.map(({ score }) => score));
   const candidates = sentences.filter(({ score }) => score > bestScore - MAX_SCORE_DEFICIT);
@@ -69,7 +69,7 @@ export function extractSentences(
 
   chosen.sort((first, second) => second.score - first.score);
   while (measureText(chosen.map((sentence) => sentence.text).join(' ')) > maxLength) chosen.pop();
-  chosen.sort((first, second) => first.position - second.position);
+  chosen.sort((first, second) => first.sentenceIndex - second.sentenceIndex);
   return [...new Set(chosen.map((sentence) => sentence.text))];
 }
 

@@ -34,8 +34,7 @@ function trimFirstWord(phrase: string, knownNameWords: Set<string>, lowerCaseWor
 function findNameWords(text: string, lowerCaseWords: Set<string>): Set<string> {
   const innerWords = text.match(/(?<=[\p{L},;] )\p{Lu}\p{Ll}+/gu) ?? [];
   const repeatedWords = (text.match(/\p{Lu}\p{Ll}+/gu) ?? []).filter(
-    (word, position, words) =>
-      words.indexOf(word) < position && !lowerCaseWords.has(word.toLowerCase()),
+    (word, index, words) => words.indexOf(word) < index && !lowerCaseWords.has(word.toLowerCase()),
   );
   return new Set([...innerWords, ...repeatedWords]);
 }

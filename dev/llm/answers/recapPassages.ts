@@ -29,9 +29,9 @@ function emboldenFirstMentions(markdown: string, names: string[]): string {
 }
 
 function joinIntoParagraphs(sentences: string[]): string {
-  const getSeparator = (position: number) => (position % PARAGRAPH_SENTENCE_COUNT ? ' ' : '\n\n');
+  const getSeparator = (index: number) => (index % PARAGRAPH_SENTENCE_COUNT ? ' ' : '\n\n');
   return sentences
-    .map((sentence, position) => getSeparator(position) + sentence)
+    .map((sentence, index) => getSeparator(index) + sentence)
     .join('')
     .trim();
 }

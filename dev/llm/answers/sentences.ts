@@ -37,7 +37,7 @@ export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-/** Approximates the space that `text` takes in English: one Han or kana character says more. */
+/** Approximates the length of `text` in English: a Han or kana character counts as 4. */
 export function measureText(text: string): number {
   return text.length + 3 * countMatches(text, /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu);
 }

@@ -100,7 +100,7 @@ describe('when the model merges two different names', () => {
     expect(nameGroups).toEqual([['Anna Reed'], ['Vesper']]);
   });
 
-  it('keeps neither the alias nor the description if the model insists', async () => {
+  it('keeps neither the alias nor the description if the model repeats the claim', async () => {
     const character = {
       name: 'Anna Reed',
       role: 'Protagonist',

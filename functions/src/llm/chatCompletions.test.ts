@@ -83,7 +83,7 @@ it.each([
   ['after 3 attempts', { mode: 'http500', retryAfterSeconds: 0 }, 3],
   ['at once when Retry-After exceeds the deadline', { mode: 'http429', retryAfterSeconds: 60 }, 1],
   ['at once when the API key is rejected', { mode: 'http401' }, 1],
-])('gives up %s', async (_, rule, expectedRequestCount) => {
+])('fails %s', async (_, rule, expectedRequestCount) => {
   await fakeLlm.setRule(rule);
 
   await expect(requestSummary()).rejects.toMatchObject({ code: 'providerUnavailable' });

@@ -3,18 +3,18 @@ import fc from 'fast-check';
 import { formatStoryData, planBlockGroups, planBlocks } from './planBlocks';
 
 function createChapters(chapterCount, firstIndex = 0) {
-  return Array.from({ length: chapterCount }, (_, position) => ({
-    chapterIndex: firstIndex + position,
+  return Array.from({ length: chapterCount }, (_, index) => ({
+    chapterIndex: firstIndex + index,
     body: 'word '.repeat(160),
   }));
 }
 
 function createBlocks(blockCount) {
-  return Array.from({ length: blockCount }, (_, position) => ({
-    firstIndex: position * 20,
-    lastIndex: position * 20 + 19,
-    summary: `full${position} `.padEnd(2_000, '.'),
-    briefSummary: `brief${position} `.padEnd(500, '.'),
+  return Array.from({ length: blockCount }, (_, index) => ({
+    firstIndex: index * 20,
+    lastIndex: index * 20 + 19,
+    summary: `full${index} `.padEnd(2_000, '.'),
+    briefSummary: `brief${index} `.padEnd(500, '.'),
   }));
 }
 

@@ -58,7 +58,7 @@ describe('a first summary', () => {
     expect(data.match(/<[^>]*>/g)).toEqual(['<chapter_text>', '</chapter_text>']);
   });
 
-  it('is generated after a crashed request left its lease behind', async () => {
+  it('is generated when the lease of a crashed request has expired', async () => {
     const { id } = await book.getSummary(2);
     await getUserReference(book.user.id).collection('aiLeases').doc(id).set({ expiresAt: 1 });
 

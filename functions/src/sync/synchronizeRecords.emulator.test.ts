@@ -170,9 +170,9 @@ describe('uploads', () => {
   });
 
   it('lets a cursor miss none of the records of concurrent requests', async () => {
-    const send = () => sendUploads(user, [createAnnotationUpload()], { annotations: 0 });
+    const sendAnnotation = () => sendUploads(user, [createAnnotationUpload()], { annotations: 0 });
 
-    const responses = await Promise.all([send(), send(), send()]);
+    const responses = await Promise.all([sendAnnotation(), sendAnnotation(), sendAnnotation()]);
 
     for (const { downloads, cursor } of responses) {
       const nextResponse = await sendUploads(user, [], cursor);

@@ -53,7 +53,7 @@ it('calls a bare number a chapter in an English book', async () => {
   expect(await listTitles(describeChapters('I', 'II'))).toEqual(['Chapter I', 'Chapter II']);
 });
 
-it('leaves a bare number alone in another language', async () => {
+it('keeps a bare number in another language', async () => {
   expect(await listTitles({ ...describeChapters('I', 'II'), language: 'fr' })).toEqual(['I', 'II']);
 });
 
@@ -76,7 +76,7 @@ describe('part headings', () => {
     ]);
   });
 
-  it('leave distinct titles alone', async () => {
+  it('do not change distinct titles', async () => {
     const chapters = [
       createPart('Part One'),
       { title: 'Chapter 1' },

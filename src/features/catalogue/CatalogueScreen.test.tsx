@@ -20,10 +20,17 @@ function renderBook(id, options) {
 }
 
 describe('browsing', () => {
-  test('lists popular books with names in natural order, and without their summaries', async () => {
-    await renderCatalogue(() => createCatalogueResponse([{ id: 1, summaries: ['They marry.'] }]));
+  test('lists popular books with names in natural order', async () => {
+    await renderBook(1);
+
     await screen.findByText('Popular now');
     expect(screen.getByText('Jane Austen')).toBeOnTheScreen();
+  });
+
+  test('omits the summary of a book', async () => {
+    await renderCatalogue(() => createCatalogueResponse([{ id: 1, summaries: ['They marry.'] }]));
+
+    await screen.findByText('Popular now');
     expect(screen.queryByText(/They marry/)).toBeNull();
   });
 
@@ -94,7 +101,7 @@ describe('Add', () => {
     ]);
   });
 
-  test('recognises a file that was imported by hand', async () => {
+  test('recognises a file that was imported from the picker', async () => {
     const bytes = await buildEpub();
     const app = await renderBook(12, { seed: importTestBook });
     app.services.files.setDownload(getEpubUrl(12), bytes);

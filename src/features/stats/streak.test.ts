@@ -15,9 +15,9 @@ function getStreak(sessions, today: string) {
   return computeStreak(computeReadingDays(sessions), convertToDayNumber(today));
 }
 
-const readOnMarchDays = (days) => days.map((day) => createSessionOn(`2026-03-${day}`));
+const createMarchSessions = (days) => days.map((day) => createSessionOn(`2026-03-${day}`));
 
-function readAt(time: string | number, timezone: string, minutes = 10) {
+function createSessionsAt(time: string | number, timezone: string, minutes = 10) {
   const startedAt = new Date(time).getTime();
   return createSessionRecords(
     createOpenSession(startedAt, timezone),
@@ -39,27 +39,27 @@ it('does not count a day that is one second short of the goal', () => {
   expect(getStreak(sessions, '2026-03-11').current).toBe(0);
 });
 
-it('stands while today is still unread', () => {
-  expect(getStreak(readOnMarchDays([10, 11]), '2026-03-12').current).toBe(2);
+it('is kept while today has no session', () => {
+  expect(getStreak(createMarchSessions([10, 11]), '2026-03-12').current).toBe(2);
 });
 
 it('shows a lapsed streak as 0 and keeps the longest', () => {
-  expect(getStreak(readOnMarchDays([10, 11]), '2026-03-13')).toMatchObject({
+  expect(getStreak(createMarchSessions([10, 11]), '2026-03-13')).toMatchObject({
     current: 0,
     longest: 2,
   });
 });
 
 it('is the same whatever order sync delivers the sessions in', () => {
-  expect(getStreak(readOnMarchDays([12, 10, 11]), '2026-03-12').current).toBe(3);
+  expect(getStreak(createMarchSessions([12, 10, 11]), '2026-03-12').current).toBe(3);
 });
 
-it('stands when travelling west makes the last qualifying date tomorrow', () => {
-  expect(getStreak(readOnMarchDays([11, 12]), '2026-03-11').current).toBe(2);
+it('is kept when travelling west makes the last qualifying date tomorrow', () => {
+  expect(getStreak(createMarchSessions([11, 12]), '2026-03-11').current).toBe(2);
 });
 
 it('ignores a day that a wrong clock dated in the future', () => {
-  expect(getStreak(readOnMarchDays([10, 11, 30]), '2026-03-11').current).toBe(2);
+  expect(getStreak(createMarchSessions([10, 11, 30]), '2026-03-11').current).toBe(2);
 });
 
 it.each([
@@ -70,12 +70,12 @@ it.each([
   ],
   ['ends', ['2026-10-24T22:45:00Z', '2026-10-25T23:45:00Z', '2026-10-26T00:05:00Z'], '2026-10-26'],
 ])('continues when daylight saving %s', (_, times, today) => {
-  const sessions = times.flatMap((time) => readAt(time, 'Europe/London'));
+  const sessions = times.flatMap((time) => createSessionsAt(time, 'Europe/London'));
   expect(getStreak(sessions, today).current).toBe(3);
 });
 
 it('counts reading at 08:00 in Sydney for that local date', () => {
-  const sessions = readAt('2026-03-11T08:00:00+11:00', 'Australia/Sydney');
+  const sessions = createSessionsAt('2026-03-11T08:00:00+11:00', 'Australia/Sydney');
   expect(getStreak(sessions, '2026-03-11').lastQualifyingDate).toBe('2026-03-11');
 });
 
@@ -134,7 +134,7 @@ describe('across timezones and daylight saving', () => {
         return { startedAt, minutes };
       });
       const sessions = intervals.flatMap(({ startedAt, minutes }) =>
-        readAt(startedAt, timezone, minutes),
+        createSessionsAt(startedAt, timezone, minutes),
       );
       const days = computeReadingDays(sessions);
       const today = getToday(createFakeClock(new Date(now).toISOString(), timezone));

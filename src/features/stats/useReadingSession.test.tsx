@@ -87,7 +87,7 @@ it('does not count time in the background', async () => {
   expect(getDurations(reader.app.account)).toEqual([60, 120]);
 });
 
-it('keeps a session that is cut short by the app being killed', async () => {
+it('keeps the open session when the app is killed', async () => {
   const reader = await openReader();
   await reader.readMinutes(3);
   expect(getDurations(await restartAccount(reader.app.account))).toEqual([180]);

@@ -75,7 +75,7 @@ describe('deleting a book', () => {
     expect(await getBookDocuments(serverUser)).toEqual([]);
   });
 
-  it('leaves other books alone', async () => {
+  it('does not change other books', async () => {
     const { phone, openDevice, book } = await createDevicesWithFinishedBook();
     const otherBook = await addTestBook(phone, { title: 'Persuasion' });
     await phone.storage.annotations.put(createAnnotationFields(otherBook.id));
@@ -142,7 +142,7 @@ describe('deleting a book', () => {
     expect(await getBookDocuments(serverUser)).toEqual([]);
   });
 
-  it('is not undone by a response that was already on its way', async () => {
+  it('is not undone by a response that is in flight', async () => {
     const { phone, tablet, book } = await createDevicesWithFinishedBook();
     await tablet.storage.books.update(book.id, { status: 'reading' });
     await syncAccount(tablet);
@@ -179,7 +179,7 @@ describe('importing a deleted book again', () => {
     await expectCleanImport(phone, book.id);
   });
 
-  it('keeps the notes of a new device that has not heard of the deletion', async () => {
+  it('keeps the notes of a new device that has not downloaded the deletion', async () => {
     const { phone, openDevice, book } = await createDevicesWithFinishedBook();
     await removeBookRecords(phone, book.id);
     const newDevice = await openDevice();

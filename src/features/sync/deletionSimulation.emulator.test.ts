@@ -24,17 +24,17 @@ const STEP_COUNT = 150;
 const LOST_RESPONSE = new Error('Response lost');
 
 function changeBook(device, random) {
-  const fileHash = random.pick(FILE_HASHES);
+  const fileHash = random.pickItem(FILE_HASHES);
   const bookId = getBookId(device.user.id, fileHash);
   const { books, annotations, positions } = device.storage;
   if (!books.get(bookId))
     return addTestBook(device, { fileHash, chapterCount: 1 + random.getInteger(5) });
-  return random.pick([
+  return random.pickItem([
     () => removeBookRecords(device, bookId),
-    () => books.update(bookId, { status: random.pick(['reading', 'finished']) }),
+    () => books.update(bookId, { status: random.pickItem(['reading', 'finished']) }),
     () => annotations.put(createAnnotationFields(bookId)),
     () => positions.put(createPositionFields(bookId, { percentBook: random.getInteger(100) })),
-    () => updateChapters(device, bookId, [0], { isRead: random.isDue(0.5) }),
+    () => updateChapters(device, bookId, [0], { isRead: random.getBoolean(0.5) }),
   ])();
 }
 
@@ -51,8 +51,8 @@ it.each(SIMULATION_SEEDS)(
       const deviceIndex = devices.length;
       async function callFunction(_name, request) {
         const response = await synchronizeRecords(request, { userId: user.id, now: (now += 100) });
-        if (hasFaults && random.isDue(0.3)) await changeBook(devices[deviceIndex], random);
-        if (hasFaults && random.isDue(0.2)) throw LOST_RESPONSE;
+        if (hasFaults && random.getBoolean(0.3)) await changeBook(devices[deviceIndex], random);
+        if (hasFaults && random.getBoolean(0.2)) throw LOST_RESPONSE;
         return response;
       }
       const clock = { getTime: () => now + clockOffsetMs, getTimezone: () => 'UTC' };
@@ -64,8 +64,9 @@ it.each(SIMULATION_SEEDS)(
       const deviceIndex = random.getInteger(devices.length);
       now += 60_000;
       await changeBook(devices[deviceIndex], random);
-      if (random.isDue(0.05)) devices[deviceIndex] = await restartAccount(devices[deviceIndex]);
-      if (!random.isDue(0.2)) continue;
+      if (random.getBoolean(0.05))
+        devices[deviceIndex] = await restartAccount(devices[deviceIndex]);
+      if (!random.getBoolean(0.2)) continue;
       await syncAccount(devices[deviceIndex]).catch((error) => expect(error).toBe(LOST_RESPONSE));
     }
     hasFaults = false;

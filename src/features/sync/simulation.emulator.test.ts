@@ -8,7 +8,7 @@ describe.each(SIMULATION_SEEDS)('3 devices that make 1,000 random edits (seed %i
     simulation = await runSimulation({ seed, editCount: 1_000 });
   }, 300_000);
 
-  it('meet dropped requests, lost responses, restarts and clock skew', () => {
+  it('encounter dropped requests, lost responses, restarts and clock skew', () => {
     const { droppedRequest, lostResponse, restart, clockAhead } = simulation.eventCounts;
     expect(Math.min(droppedRequest, lostResponse, restart, clockAhead)).toBeGreaterThan(5);
   });

@@ -65,7 +65,7 @@ describe('triggers', () => {
     expect(getUploadedCollections()).toEqual([['annotations']]);
   });
 
-  it('sends a run of page turns as one position', async () => {
+  it('sends consecutive page turns as one position', async () => {
     for (let percentBook = 1; percentBook <= 10; percentBook += 1) {
       await account.storage.positions.put(createPositionFields(book.id, { percentBook }));
       await advanceTime(READING_DELAY_MS / 10);

@@ -61,7 +61,7 @@ describe('a Story so far job', () => {
     expect(getSentIndexes()).toEqual([0]);
   });
 
-  it('does not send a chapter that is marked unread before its turn', async () => {
+  it('does not send a chapter that is marked unread while it is queued', async () => {
     const { account, bookId, completeJob, getSentIndexes } = await startHeldJob();
 
     await updateChapters(account, bookId, [0], { isRead: false });

@@ -5,7 +5,7 @@ export function createRandom(seed) {
   const getInteger = (count) => values.pop() % count;
   return {
     getInteger,
-    pick: (options) => options[getInteger(options.length)],
-    isDue: (probability) => getInteger(1_000) < probability * 1_000,
+    pickItem: (options) => options[getInteger(options.length)],
+    getBoolean: (probability) => getInteger(1_000) < probability * 1_000,
   };
 }

@@ -29,8 +29,8 @@ const copyAsJson = (value) => value && JSON.parse(JSON.stringify(value));
 /** Returns `[collection, id, apply]`. `apply` always changes the record, in memory at once. */
 function chooseEdit(device, random, { bookIds, annotationIds }, editIndex) {
   const { annotations, books, positions, sessions, chapterStates } = device.storage;
-  const bookId = random.pick(bookIds);
-  const annotationId = random.pick(annotationIds);
+  const bookId = random.pickItem(bookIds);
+  const annotationId = random.pickItem(annotationIds);
   const annotation = annotations.get(annotationId);
   const noteFields = { id: annotationId, noteBody: `Note ${editIndex}` };
   const note = createAnnotationFields(bookIds[0], noteFields);
@@ -42,7 +42,7 @@ function chooseEdit(device, random, { bookIds, annotationIds }, editIndex) {
   const status = books.get(bookId).status === 'reading' ? 'finished' : 'reading';
   const lineHeight = 1.2 + editIndex / 10_000;
 
-  return random.pick([
+  return random.pickItem([
     ['annotations', annotationId, () => annotations.put(note)],
     [
       'annotations',
@@ -97,7 +97,7 @@ export async function runSimulation({ seed, editCount }) {
   }
 
   function injectFault(eventName) {
-    if (!hasFaults || !random.isDue(PROBABILITIES.fault)) return;
+    if (!hasFaults || !random.getBoolean(PROBABILITIES.fault)) return;
     eventCounts[eventName] += 1;
     throw new NetworkFault(eventName);
   }
@@ -118,7 +118,8 @@ export async function runSimulation({ seed, editCount }) {
     injectFault('droppedRequest');
     const context = { userId: user.id, now: serverTime };
     const response = copyAsJson(await synchronizeRecords(copyAsJson(request), context));
-    if (hasFaults && random.isDue(PROBABILITIES.editDuringRequest)) await makeEdit(deviceIndex);
+    if (hasFaults && random.getBoolean(PROBABILITIES.editDuringRequest))
+      await makeEdit(deviceIndex);
     injectFault('lostResponse');
     if (response.status === 'clockAhead') {
       recordClockCorrection(deviceIndex, request.uploads, response.maxUpdatedAt);
@@ -142,11 +143,11 @@ export async function runSimulation({ seed, editCount }) {
   while (edits.length < editCount) {
     const deviceIndex = random.getInteger(devices.length);
     await makeEdit(deviceIndex);
-    if (random.isDue(PROBABILITIES.restart)) {
+    if (random.getBoolean(PROBABILITIES.restart)) {
       eventCounts.restart += 1;
       devices[deviceIndex] = await restartAccount(devices[deviceIndex]);
     }
-    if (random.isDue(PROBABILITIES.sync)) {
+    if (random.getBoolean(PROBABILITIES.sync)) {
       await syncAccount(devices[deviceIndex]).catch((error) => {
         if (!(error instanceof NetworkFault)) throw error;
       });

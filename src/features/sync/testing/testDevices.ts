@@ -6,7 +6,7 @@ import { openTestAccount } from '@/storage/testing/openTestAccount';
 import { createTestUser, functionsBaseUrl } from '../../../../functions/testing/emulators';
 import { syncAccount } from '../syncAccount';
 
-/** A clock that advances a second on every reading, so that no two edits tie. */
+/** A clock that advances a second on every `getTime` call, so that no two edits tie. */
 function createTickingClock() {
   const clock = createFakeClock();
   return {
