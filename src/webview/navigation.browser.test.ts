@@ -176,6 +176,13 @@ describe('screen readers', () => {
     expect(await reader.getPosition()).toMatchObject({ cause: 'forward', pageIndex: 1 });
   });
 
+  test('exposes only the current chapter', async () => {
+    const reader = await openBook(BOOK, { target: 'end' });
+    await reader.addChapter(1);
+    await reader.turnPage();
+    expect(await reader.page.getByRole('heading').allTextContents()).toEqual(['Chapter 2']);
+  });
+
   test('turns to the text that is scrolled into view', async () => {
     const reader = await openBook(BOOK);
     await reader.page

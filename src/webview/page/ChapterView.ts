@@ -28,6 +28,7 @@ export class ChapterView {
 
   private readonly isVertical: boolean;
   private readonly track: HTMLElement;
+  private readonly columns: HTMLElement;
   private readonly footer = createElement('div', 'hitherto-chapter-footer');
   private readonly grid: ColumnGrid;
   private readonly styleSheet: CSSStyleSheet;
@@ -44,16 +45,16 @@ export class ChapterView {
     this.styleSheet = createScopedStyleSheet(chapter.css, `#${this.content.id}`);
     document.adoptedStyleSheets = [...document.adoptedStyleSheets, this.styleSheet];
 
-    const columns = createElement('div', 'hitherto-columns', this.content, this.footer);
+    this.columns = createElement('div', 'hitherto-columns', this.content, this.footer);
     const horizontalFlow = chapter.pageProgression === 'ltr' ? 'right' : 'left';
     const flow = this.isVertical ? 'down' : horizontalFlow;
-    this.track = createElement('div', 'hitherto-track', this.marks.element, columns);
+    this.track = createElement('div', 'hitherto-track', this.marks.element, this.columns);
     this.grid = new ColumnGrid(this.track, flow);
     this.element = createElement('section', 'hitherto-chapter', this.track);
     this.element.dataset.flow = flow;
     this.element.toggleAttribute('data-has-only-plates', hasOnlyPlates(this.content));
     this.element.toggleAttribute('data-has-fixed-pages', findFixedPages(this.content).length > 0);
-    this.element.inert = true;
+    this.setIsCurrent(false);
     this.element.hidden = true;
     viewport.append(this.element);
     joinCjkSourceLines(
@@ -90,7 +91,12 @@ export class ChapterView {
   /** Hides a chapter that is not current, so the browser does not lay it out until it is needed. */
   invalidateLayout(): void {
     this.pageMap = null;
-    this.element.hidden = this.element.inert;
+    this.element.hidden = this.element.ariaHidden === 'true';
+  }
+
+  /** `inert` would also do, but changing it recomputes the style of the whole chapter. */
+  setIsCurrent(isCurrent: boolean): void {
+    this.element.ariaHidden = String(!isCurrent);
   }
 
   setHighlights(highlights: Highlight[]): void {
@@ -105,6 +111,7 @@ export class ChapterView {
   /** Shows a page `shift` pixels to the right of its resting position. */
   placePage(pageIndex: number, shift: number): void {
     for (const animation of this.track.getAnimations()) animation.cancel();
+    this.columns.style.clipPath = this.grid.getClipPath(this.pages.getColumn(pageIndex));
     this.track.style.transform = this.getTransform(pageIndex, shift);
   }
 

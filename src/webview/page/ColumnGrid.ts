@@ -3,6 +3,9 @@ import type { Point } from './rects';
 /** The direction in which a chapter's columns follow each other. Vertical text stacks them down. */
 export type ColumnFlow = 'right' | 'left' | 'down';
 
+/** The clip is centred on a multiple of this many columns, because moving it causes a repaint. */
+const CLIP_RADIUS = 4;
+
 /** Maps the viewport's coordinates to column indexes. One column and its gap are one page in size. */
 export class ColumnGrid {
   /** `track` holds the columns, has the size of one page, and is translated to show a column. */
@@ -30,6 +33,17 @@ export class ColumnGrid {
     const { offsetWidth, offsetHeight } = this.track;
     if (this.flow === 'down') return { x: 0, y: -column * offsetHeight };
     return { x: column * (this.flow === 'right' ? -offsetWidth : offsetWidth), y: 0 };
+  }
+
+  /**
+   * Returns a `clip-path` that leaves only the columns near `column` to paint. Chromium otherwise
+   * paints the whole chapter whenever the track slides.
+   */
+  getClipPath(column: number): string {
+    const { x, y } = this.getTranslation(Math.round(column / CLIP_RADIUS) * CLIP_RADIUS);
+    const radiusX = CLIP_RADIUS * this.track.offsetWidth;
+    const radiusY = CLIP_RADIUS * this.track.offsetHeight;
+    return `inset(${-y - radiusY}px ${x - radiusX}px ${y - radiusY}px ${-x - radiusX}px)`;
   }
 
   private projectRect(rect: DOMRect, origin: DOMRect): [start: number, end: number, size: number] {

@@ -34,8 +34,6 @@ export class Paginator {
   jumpTo(view: ChapterView, anchor: Anchor): void {
     // A chapter that is not adjacent, or rests on the wrong side, must not stay visible.
     const otherViews = [...this.views.values()].filter((otherView) => otherView !== view);
-    // Removing `inert` after the layout would recompute the style of the whole chapter.
-    view.element.inert = false;
     const pageIndex = view.pages.findPage(anchor);
     this.setPosition({ view, pageIndex }, anchor);
     for (const otherView of otherViews) otherView.invalidateLayout();
@@ -133,7 +131,7 @@ export class Paginator {
 
   private setPosition(page: Page, anchor: Anchor): void {
     document.getSelection()?.removeAllRanges();
-    for (const view of this.views.values()) view.element.inert = view !== page.view;
+    for (const view of this.views.values()) view.setIsCurrent(view === page.view);
     this.position = { ...page, anchor };
     this.dragShift = 0;
   }

@@ -13,7 +13,7 @@ export function installProbe() {
     },
   };
 
-  const getChapter = () => document.querySelector('.hitherto-chapter:not([inert])');
+  const getChapter = () => document.querySelector('.hitherto-chapter[aria-hidden=false]');
   const getContent = () => getChapter().querySelector('.hitherto-content');
   const getCenter = (rect) => ({ x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 });
   const containsPoint = (rect, { x, y }) =>

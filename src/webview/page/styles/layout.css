@@ -46,6 +46,11 @@ body {
   overflow: hidden;
 }
 
+/* The current chapter covers its neighbours, so it receives every touch. */
+.hitherto-chapter[aria-hidden='true'] {
+  z-index: -1;
+}
+
 .hitherto-chapter[data-has-only-plates] {
   --side-margin: 0px;
 }
