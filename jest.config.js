@@ -80,6 +80,9 @@ function createScreenProject(displayName, { watchPlugins, ...preset }) {
 module.exports = {
   // The first screen test transforms every module of the app while the cache is cold.
   testTimeout: 180_000,
+  // A worker's heap grows with each test file. Releasing 2 GB takes longer than the 500 ms that
+  // Jest allows a worker to exit, which it then reports as a leaked handle.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', ['**/*.test.ts', '!**/*.(emulator|browser).test.ts']),
     createScreenProject('ios', iosPreset),
