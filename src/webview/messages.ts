@@ -71,6 +71,8 @@ export const hostMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('goTo'),
     chapterIndex,
     target: z.union([z.literal('start'), z.literal('end'), indexSchema, textRangeSchema]),
+    /** Lets the answer come sooner, with a `pageCount` that a `layout` message can then raise. */
+    allowsPartialLayout: z.optional(z.boolean()),
   }),
   z.object({ type: z.literal('turnPage'), direction: turnDirectionSchema }),
   z.object({ type: z.literal('setImage'), imagePath: z.string(), dataUri: z.nullable(z.string()) }),

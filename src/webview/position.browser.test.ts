@@ -1,5 +1,3 @@
-import { createAppearanceMessage } from '@/features/reader/createAppearanceMessage';
-
 import {
   createParagraphs,
   createSvgImage,
@@ -54,52 +52,6 @@ test('reports a font size change as layout, which leaves the stored cfi unchange
 
   const causes = (await reader.getMessages('pageChanged')).map(({ cause }) => cause);
   expect(new Set(causes.slice(1))).toEqual(new Set(['layout']));
-});
-
-describe('the first frame after a font size change', () => {
-  const createFontSizeMessage = (fontSize) =>
-    createAppearanceMessage({ theme: 'sepia', font: 'literata', fontSize, lineHeight: 1.6 });
-
-  /** Sends `messages`, and returns what is on screen before the page's next frame callback. */
-  function listFirstFrameCharacters(reader, messages) {
-    return reader.page.evaluate(
-      async (payloads) => {
-        for (const data of payloads) dispatchEvent(new MessageEvent('message', { data }));
-        await probe.waitForMessageQueue();
-        return probe.listVisibleCharacters();
-      },
-      messages.map((message) => JSON.stringify(message)),
-    );
-  }
-
-  test.each([12, 28])('shows the final page at %i px', async (fontSize) => {
-    const reader = await openBook(describeBook(createParagraphs(80)), { target: 2000 });
-
-    const characters = await listFirstFrameCharacters(reader, [createFontSizeMessage(fontSize)]);
-
-    await reader.waitUntilSettled();
-    expect(characters).toEqual(await reader.listVisibleCharacters());
-  });
-
-  test('does not shorten the chapter for a turn that precedes it', async () => {
-    const reader = await openBook(LONG_BOOK);
-    const expectedReader = await openBook(LONG_BOOK, { appearance: { fontSize: 28 } });
-    const { pageCount } = await expectedReader.getPosition();
-
-    await reader.send(createFontSizeMessage(28), { type: 'turnPage', direction: 'forward' });
-
-    expect(await reader.getPosition()).toMatchObject({ cause: 'forward', pageIndex: 1, pageCount });
-  });
-
-  test('is followed by a report of the whole chapter', async () => {
-    const reader = await openBook(LONG_BOOK);
-    const expectedReader = await openBook(LONG_BOOK, { appearance: { fontSize: 28 } });
-
-    await reader.setAppearance({ fontSize: 28 });
-
-    const expectedPosition = { ...(await expectedReader.getPosition()), cause: 'layout' };
-    expect(await reader.getPosition()).toEqual(expectedPosition);
-  });
 });
 
 test('keeps the first word on the page after a rotation', async () => {

@@ -72,20 +72,24 @@ export class ChapterView {
   }
 
   /**
-   * Shows the page that holds `anchor` and returns its index, with no layout of the blocks that
-   * start more than `maxPageLength` characters later. The next use of `pages` lays those out.
+   * Unless a layout is current, calls `callback` while `pages` omits the blocks that start more than
+   * `maxPageLength` characters after `anchor`. The next use of `pages` lays those out.
    */
-  previewPage(anchor: Anchor, maxPageLength: number, shift: number): number {
+  runWithPartialLayout(anchor: Anchor, maxPageLength: number, callback: () => void): void {
     const endOffset = this.getAnchorOffset(anchor) + maxPageLength;
     const lastItem = this.index.items.find(({ end }) => end > endOffset);
-    showAllBlocks(this.content);
-    if (lastItem) hideBlocksAfter(lastItem.node, this.content);
+    if (this.pageMap || !lastItem) return callback();
 
-    this.pageMap = this.measurePages();
-    const pageIndex = this.pageMap.findPage(anchor);
-    this.placePage(pageIndex, shift);
-    this.invalidateLayout();
-    return pageIndex;
+    showAllBlocks(this.content);
+    hideBlocksAfter(lastItem.node, this.content);
+    const pageMap = this.measurePages();
+    // Hidden text and the source's indentation count as characters, and fill no page.
+    const isPageFull = pageMap.getTextRange(pageMap.findPage(anchor)).end < lastItem.end;
+    if (!isPageFull) return callback();
+
+    this.pageMap = pageMap;
+    callback();
+    this.pageMap = null;
   }
 
   /** Hides a chapter that is not current, so the browser does not lay it out until it is needed. */

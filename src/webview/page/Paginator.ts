@@ -31,22 +31,21 @@ export class Paginator {
     return Math.sign(shift) === this.currentView?.forwardSign ? 'forward' : 'backward';
   }
 
-  jumpTo(view: ChapterView, anchor: Anchor): void {
+  /** With a finite `maxPageLength`, `restoreAnchor` has to follow and corrects the page count. */
+  jumpTo(view: ChapterView, anchor: Anchor, maxPageLength: number): void {
+    this.setPosition({ view, pageIndex: 0 }, anchor);
     // A chapter that is not adjacent, or rests on the wrong side, must not stay visible.
-    const otherViews = [...this.views.values()].filter((otherView) => otherView !== view);
-    const pageIndex = view.pages.findPage(anchor);
-    this.setPosition({ view, pageIndex }, anchor);
-    for (const otherView of otherViews) otherView.invalidateLayout();
-    view.placePage(pageIndex, 0);
-    this.reportPage('jump');
+    for (const otherView of this.views.values()) {
+      if (otherView !== view) otherView.invalidateLayout();
+    }
+    view.runWithPartialLayout(anchor, maxPageLength, () => {
+      this.showAnchor();
+      this.reportPage('jump');
+    });
   }
 
-  /** Shows the page that holds the anchor now. The anchor itself changes only by navigation. */
   restoreAnchor(): void {
-    if (!this.position) return;
-    const { view, anchor } = this.position;
-    this.position.pageIndex = view.pages.findPage(anchor);
-    view.placePage(this.position.pageIndex, this.dragShift);
+    this.showAnchor();
     this.reportPage('layout');
   }
 
@@ -54,7 +53,7 @@ export class Paginator {
   previewAnchor(maxPageLength: number): void {
     if (!this.position) return;
     const { view, anchor } = this.position;
-    this.position.pageIndex = view.previewPage(anchor, maxPageLength, this.dragShift);
+    view.runWithPartialLayout(anchor, maxPageLength, () => this.showAnchor());
   }
 
   /** Lays out the neighbouring chapter in `direction`, and places it just outside the viewport. */
@@ -97,6 +96,14 @@ export class Paginator {
     target.view.slidePage(target.pageIndex, this.dragShift - turnShift, 0);
     this.setPosition(target, target.view.pages.getAnchor(target.pageIndex));
     this.reportPage(direction);
+  }
+
+  /** Shows the page that holds the anchor now. The anchor itself changes only by navigation. */
+  private showAnchor(): void {
+    if (!this.position) return;
+    const { view, anchor } = this.position;
+    this.position.pageIndex = view.pages.findPage(anchor);
+    view.placePage(this.position.pageIndex, this.dragShift);
   }
 
   private releaseNeighbour(): void {

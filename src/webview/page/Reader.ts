@@ -85,6 +85,17 @@ export class Reader {
     this.layoutFrame = requestAnimationFrame(() => this.paginator.restoreAnchor());
   }
 
+  /** The first frame paints a partial layout, and the second lays out the rest of the chapter. */
+  private scheduleFullLayout(): void {
+    cancelAnimationFrame(this.layoutFrame);
+    if (this.shownView) this.layoutFrame = requestAnimationFrame(() => this.scheduleRestore());
+  }
+
+  private getMaxPageLength(): number {
+    const { pageSize, appearance } = this;
+    return pageSize && appearance ? estimateMaxPageLength(pageSize, appearance) : Infinity;
+  }
+
   private async setAppearance(message: HostMessageOf<'setAppearance'>): Promise<void> {
     const { font, fontSize, lineHeight } = message.appearance;
     const isNewFont = font !== this.appearance?.font;
@@ -93,13 +104,11 @@ export class Reader {
     this.appearance = message.appearance;
     if (isNewFont) for (const view of this.views.values()) await this.loadFacesOf(view);
     applyAppearance(message);
-    if (!this.pageSize || !(isNewFont || isNewSize)) return;
+    if (!isNewFont && !isNewSize) return;
 
     this.invalidateLayout();
-    this.paginator.previewAnchor(estimateMaxPageLength(this.pageSize, message.appearance));
-    // The first frame paints the preview, and the second lays out the rest of the chapter.
-    cancelAnimationFrame(this.layoutFrame);
-    if (this.shownView) this.layoutFrame = requestAnimationFrame(() => this.scheduleRestore());
+    this.paginator.previewAnchor(this.getMaxPageLength());
+    this.scheduleFullLayout();
   }
 
   private async addChapter(chapter: HostMessageOf<'addChapter'>): Promise<void> {
@@ -113,12 +122,15 @@ export class Reader {
     this.scheduleNeighbours();
   }
 
-  private goToTarget({ chapterIndex, target }: HostMessageOf<'goTo'>): void {
+  private goToTarget(message: HostMessageOf<'goTo'>): void {
+    const { chapterIndex, target, allowsPartialLayout } = message;
     const view = this.views.get(chapterIndex);
     if (!view) throw new Error(`goTo requires an addChapter for chapterIndex ${chapterIndex}.`);
     const isRange = typeof target === 'object';
-    this.paginator.jumpTo(view, isRange ? target.start : target);
+    const maxPageLength = allowsPartialLayout ? this.getMaxPageLength() : Infinity;
+    this.paginator.jumpTo(view, isRange ? target.start : target, maxPageLength);
     if (isRange) view.marks.emphasiseRange(target);
+    if (allowsPartialLayout) this.scheduleFullLayout();
   }
 
   private async setQuestion({

@@ -17,13 +17,16 @@ export interface Page {
   endFraction: number;
 }
 
+export function hasMostlyPictures({ text, imagePaths }: ChapterContent): boolean {
+  return text.trim().length <= imagePaths.length * MAX_CAPTION_LENGTH;
+}
+
 export function createPage(
   content: ChapterContent,
   { pageIndex, pageCount, visibleRange }: PageMessageOf<'pageChanged'>,
 ): Page {
   // Text offsets do not depend on the font. A chapter of images has only its pages to measure.
-  const isPictureChapter =
-    content.text.trim().length <= content.imagePaths.length * MAX_CAPTION_LENGTH;
+  const isPictureChapter = hasMostlyPictures(content);
   const { start, end } = isPictureChapter ? { start: pageIndex, end: pageIndex + 1 } : visibleRange;
   const length = isPictureChapter ? pageCount : content.text.length;
   return {

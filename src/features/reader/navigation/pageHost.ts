@@ -8,6 +8,7 @@ import { selectFaces } from '@/webview/selectFaces';
 
 import { createAppearanceMessage } from '../createAppearanceMessage';
 import type { Destination } from './destination';
+import { hasMostlyPictures } from './page';
 
 interface PageHostOptions {
   getOpenedBook(): Promise<OpenedBook>;
@@ -122,6 +123,8 @@ export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOption
         type: 'goTo',
         chapterIndex: content.index,
         target: destination.getTarget(content),
+        // Progress in a picture chapter is measured against its exact page count.
+        allowsPartialLayout: !hasMostlyPictures(content),
       });
     },
 
