@@ -20,6 +20,8 @@ export function launchChromium() {
       '--disable-component-update',
       '--disable-quic',
       '--disable-sync',
+      // Phones draw text without hinting, which changes the width of a line and its layout time.
+      '--font-render-hinting=none',
     ],
   });
 }

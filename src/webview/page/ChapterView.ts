@@ -1,7 +1,7 @@
 import type { Highlight, HostMessageOf } from '../messages';
 import { createScopedStyleSheet } from './bookStyles';
 import { ColumnGrid } from './ColumnGrid';
-import { ContentIndex } from './ContentIndex';
+import { ContentIndex, type ContentItem } from './ContentIndex';
 import { createContent, hasOnlyPlates, joinCjkSourceLines } from './createContent';
 import { createElement } from './dom';
 import { keepDropCapsWithText } from './dropCaps';
@@ -33,6 +33,7 @@ export class ChapterView {
   private readonly grid: ColumnGrid;
   private readonly styleSheet: CSSStyleSheet;
   private highlights: Highlight[] = [];
+  private layoutStyle = '';
   private pageMap: PageMap | null = null;
 
   constructor(viewport: HTMLElement, chapter: HostMessageOf<'addChapter'>) {
@@ -66,7 +67,7 @@ export class ChapterView {
   get pages(): PageMap {
     if (!this.pageMap) {
       showAllBlocks(this.content);
-      this.pageMap = this.measurePages();
+      this.pageMap = this.measurePages(this.index.items);
     }
     return this.pageMap;
   }
@@ -77,12 +78,14 @@ export class ChapterView {
    */
   runWithPartialLayout(anchor: Anchor, maxPageLength: number, callback: () => void): void {
     const endOffset = this.getAnchorOffset(anchor) + maxPageLength;
-    const lastItem = this.index.items.find(({ end }) => end > endOffset);
+    const { items } = this.index;
+    const lastIndex = items.findIndex(({ end }) => end > endOffset);
+    const lastItem = items[lastIndex];
     if (this.pageMap || !lastItem) return callback();
 
     showAllBlocks(this.content);
     hideBlocksAfter(lastItem.node, this.content);
-    const pageMap = this.measurePages();
+    const pageMap = this.measurePages(items.slice(0, lastIndex + 1));
     // Hidden text and the source's indentation count as characters, and fill no page.
     const isPageFull = pageMap.getTextRange(pageMap.findPage(anchor)).end < lastItem.end;
     if (!isPageFull) return callback();
@@ -96,6 +99,12 @@ export class ChapterView {
   invalidateLayout(): void {
     this.pageMap = null;
     this.element.hidden = this.element.ariaHidden === 'true';
+  }
+
+  /** Takes effect at the next use of `pages`, so a neighbour costs nothing until it is needed. */
+  setLayoutStyle(layoutStyle: string): void {
+    this.layoutStyle = layoutStyle;
+    this.pageMap = null;
   }
 
   /** `inert` would also do, but changing it recomputes the style of the whole chapter. */
@@ -139,14 +148,14 @@ export class ChapterView {
     return this.index.items.find(({ node }) => node === anchor)?.start ?? Infinity;
   }
 
-  private measurePages(): PageMap {
+  private measurePages(items: ContentItem[]): PageMap {
     this.element.hidden = false;
+    this.element.style.cssText = this.layoutStyle;
     scaleFixedPages(this.content);
     if (!this.isVertical) unfloatWideElements(this.content);
     fitWideContent(this.content, this.isVertical);
     if (!this.isVertical) keepDropCapsWithText(this.content);
-    const { items, text } = this.index;
-    const end = text.length;
+    const end = this.index.text.length;
     const footerItems = [...this.footer.children].map((node) => ({
       node,
       nodeOffset: end,

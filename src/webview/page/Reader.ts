@@ -1,7 +1,7 @@
 import type { Appearance } from '@contracts/user';
 
 import type { Highlight, HostMessage, HostMessageOf } from '../messages';
-import { applyAppearance, applyPageSize, estimateMaxPageLength, type PageSize } from './appearance';
+import { applyColors, estimateMaxPageLength, formatLayoutStyle, type PageSize } from './appearance';
 import { postToHost } from './bridge';
 import { ChapterView } from './ChapterView';
 import { addFaces, loadFaces } from './fonts';
@@ -18,6 +18,7 @@ export class Reader {
   private readonly questions = new Map<number, string | null>();
   private appearance: Appearance | null = null;
   private pageSize: PageSize | null = null;
+  private layoutStyle = '';
   private shownView: ChapterView | null = null;
   private neighbourTimer = 0;
   private layoutFrame = 0;
@@ -64,13 +65,18 @@ export class Reader {
     if (width === 0 || height === 0 || isUnchanged) return;
     if (!this.pageSize) postToHost({ type: 'ready' });
     this.pageSize = { width, height };
-    this.invalidateLayout();
+    this.updateLayoutStyle();
     this.paginator.restoreAnchor();
   }
 
-  private invalidateLayout(): void {
-    for (const view of this.views.values()) view.invalidateLayout();
-    if (this.pageSize && this.appearance) applyPageSize(this.pageSize, this.appearance.fontSize);
+  /** Returns whether the style changed. */
+  private updateLayoutStyle(): boolean {
+    if (!this.pageSize || !this.appearance) return false;
+    const layoutStyle = formatLayoutStyle(this.pageSize, this.appearance);
+    if (layoutStyle === this.layoutStyle) return false;
+    this.layoutStyle = layoutStyle;
+    for (const view of this.views.values()) view.setLayoutStyle(layoutStyle);
+    return true;
   }
 
   /** Batches the changes of one frame, such as several images, into one layout. */
@@ -97,16 +103,13 @@ export class Reader {
   }
 
   private async setAppearance(message: HostMessageOf<'setAppearance'>): Promise<void> {
-    const { font, fontSize, lineHeight } = message.appearance;
-    const isNewFont = font !== this.appearance?.font;
-    const isNewSize =
-      fontSize !== this.appearance?.fontSize || lineHeight !== this.appearance.lineHeight;
+    const { font } = message.appearance;
+    if (font !== this.appearance?.font) {
+      for (const view of this.views.values()) await loadFaces(font, view.element);
+    }
     this.appearance = message.appearance;
-    if (isNewFont) for (const view of this.views.values()) await this.loadFacesOf(view);
-    applyAppearance(message);
-    if (!isNewFont && !isNewSize) return;
-
-    this.invalidateLayout();
+    applyColors(message);
+    if (!this.updateLayoutStyle()) return;
     this.paginator.previewAnchor(this.getMaxPageLength());
     this.scheduleFullLayout();
   }
@@ -118,6 +121,7 @@ export class Reader {
     view.setHighlights(this.highlights.get(chapterIndex) ?? []);
     view.setQuestion(this.questions.get(chapterIndex) ?? null);
     await this.loadFacesOf(view);
+    view.setLayoutStyle(this.layoutStyle);
     this.views.set(chapterIndex, view);
     this.scheduleNeighbours();
   }

@@ -3,7 +3,6 @@
 
   background: var(--background);
   color: var(--text);
-  font: var(--font-size) / var(--line-height) var(--font-family);
   -webkit-text-size-adjust: none;
   text-size-adjust: none;
   -webkit-tap-highlight-color: transparent;
@@ -44,6 +43,7 @@ body {
   --text-height: calc(var(--page-height) - 2 * var(--block-margin));
 
   overflow: hidden;
+  font: var(--font-size) / var(--line-height) var(--font-family);
 }
 
 /* The current chapter covers its neighbours, so it receives every touch. */
@@ -52,7 +52,7 @@ body {
 }
 
 .hitherto-chapter[data-has-only-plates] {
-  --side-margin: 0px;
+  --side-margin: 0px !important;
 }
 
 /* Unlike `hidden`, `clip` cannot be scrolled by dragging a selection handle to the edge. */

@@ -46,8 +46,8 @@
 
 /* A font's box can be taller than a tight line, so the fill is limited to the line's height. */
 .hitherto-mark-line::before {
-  --overlap: max(0px, (100% - var(--line-height) * 1rem + 1px) / 2);
-  --inset: min(var(--overlap), 0.17rem);
+  --overlap: max(0px, (100% - var(--line-height) * 1em + 1px) / 2);
+  --inset: min(var(--overlap), 0.17em);
 
   content: '';
   position: absolute;

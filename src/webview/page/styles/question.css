@@ -1,7 +1,7 @@
 .hitherto-question {
   box-sizing: border-box;
   padding-top: 2em;
-  font-size: clamp(15px, 1rem, 21px);
+  font-size: clamp(15px, 1em, 21px);
   text-align: center;
   writing-mode: horizontal-tb;
   break-inside: avoid;
