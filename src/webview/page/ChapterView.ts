@@ -124,8 +124,9 @@ export class ChapterView {
   /** Shows a page `shift` pixels to the right of its resting position. */
   placePage(pageIndex: number, shift: number): void {
     for (const animation of this.track.getAnimations()) animation.cancel();
-    this.columns.style.clipPath = this.grid.getClipPath(this.pages.getColumn(pageIndex));
+    const clipPath = this.grid.getClipPath(this.pages.getColumn(pageIndex));
     this.track.style.transform = this.getTransform(pageIndex, shift);
+    this.columns.style.clipPath = clipPath;
   }
 
   slidePage(pageIndex: number, startShift: number, endShift: number): void {

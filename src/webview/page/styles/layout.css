@@ -74,6 +74,8 @@ body {
   column-width: var(--text-width);
   column-gap: calc(2 * var(--side-margin));
   column-fill: auto;
+  /* Replaced for each page. Adding the first clip after a layout would repeat that layout. */
+  clip-path: inset(0);
 }
 
 [data-flow='left'] {
