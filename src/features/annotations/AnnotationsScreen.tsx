@@ -16,7 +16,8 @@ import { SearchField } from '@/components/SearchField';
 import { StackHeader } from '@/components/StackHeader';
 import { TabHeader } from '@/components/TabHeader';
 import { useAccount } from '@/storage/AccountContext';
-import { useRecord, useRecords } from '@/storage/hooks';
+import { useRecord } from '@/storage/hooks';
+import { useRecordsWhileFocused } from '@/storage/useRecordsWhileFocused';
 
 import { AnnotationCard } from './AnnotationCard';
 import { listAnnotationRows, type AnnotationFilter } from './annotationList';
@@ -35,7 +36,7 @@ interface AnnotationsScreenProps {
 
 export function AnnotationsScreen({ bookId, featured }: AnnotationsScreenProps) {
   const { storage } = useAccount();
-  const annotations = useRecords(storage.annotations);
+  const annotations = useRecordsWhileFocused(storage.annotations);
   const book = useRecord(storage.books, bookId);
   const bottomPadding = useBottomPadding();
   const defaultFilter: AnnotationFilter = { type: 'all', bookId: bookId ?? null, query: '' };

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { setNeedsCleanup } from '@/features/import/fileCleanup';
@@ -222,5 +223,26 @@ describe('the current book', () => {
     const app = await renderApp({ seed: addThreeBooks });
     await act(async () => fireEvent.press(screen.getByLabelText('Read')));
     expect(screen).toHavePathname(`/book/${app.seeded.id}/read`);
+  });
+});
+
+describe('behind another screen', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  async function movePositionBehindScreen() {
+    const app = await renderApp({ seed: addBookInProgress });
+    await act(async () => router.push('/licences'));
+    await act(() => app.account.storage.positions.update(app.seeded.id, { percentBook: 58 }));
+  }
+
+  test('does not render a change of position', async () => {
+    await movePositionBehindScreen();
+    expect(screen.getByLabelText(/^Persuasion, .*41% read/, HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('shows the new position when it has the focus again', async () => {
+    await movePositionBehindScreen();
+    await act(async () => router.back());
+    expect(screen.getByLabelText(/^Persuasion, .*58% read/)).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useAccount } from '@/storage/AccountContext';
 import { useRecords } from '@/storage/hooks';
+import { useRecordsWhileFocused } from '@/storage/useRecordsWhileFocused';
 
 import { sortBooksByTitle, type LibraryEntry } from './libraryEntries';
 
@@ -9,8 +10,8 @@ import { sortBooksByTitle, type LibraryEntry } from './libraryEntries';
 export function useLibraryEntries(): LibraryEntry[] {
   const { storage } = useAccount();
   const books = useRecords(storage.books);
-  const positions = useRecords(storage.positions);
-  // Collation is slow and every page turn changes `positions`, so it has its own memo.
+  const positions = useRecordsWhileFocused(storage.positions);
+  // Collation is slow and `positions` changes far more often than `books`, so it has its own memo.
   const booksByTitle = useMemo(() => sortBooksByTitle(books), [books]);
   return useMemo(() => {
     const positionByBookId = new Map(positions.map((position) => [position.bookId, position]));

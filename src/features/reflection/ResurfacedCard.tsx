@@ -17,7 +17,8 @@ import { NoteSheet } from '@/features/annotations/NoteSheet';
 import { openPassage } from '@/features/annotations/openPassage';
 import { useToday } from '@/features/stats/useToday';
 import { useAccount } from '@/storage/AccountContext';
-import { useRecord, useRecords } from '@/storage/hooks';
+import { useRecord } from '@/storage/hooks';
+import { useRecordsWhileFocused } from '@/storage/useRecordsWhileFocused';
 
 import { RESURFACED_QUESTION } from './questions';
 import { selectResurfaced } from './selectResurfaced';
@@ -26,7 +27,7 @@ import { selectResurfaced } from './selectResurfaced';
 export function ResurfacedCard() {
   const account = useAccount();
   const palette = usePalette();
-  const annotations = useRecords(account.storage.annotations);
+  const annotations = useRecordsWhileFocused(account.storage.annotations);
   const dayNumber = useToday();
   const resurfaced = useMemo(
     () => selectResurfaced(annotations, dayNumber),

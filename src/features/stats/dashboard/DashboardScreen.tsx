@@ -8,8 +8,8 @@ import { Screen, useBottomPadding } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { useAccount } from '@/storage/AccountContext';
 import { useFinishedBookCount, useRecords } from '@/storage/hooks';
+import { useRecordsWhileFocused } from '@/storage/useRecordsWhileFocused';
 
-import { useSessions } from '../useSessions';
 import { useToday } from '../useToday';
 import { CalendarCard } from './CalendarCard';
 import { computeDashboard } from './computeDashboard';
@@ -20,8 +20,9 @@ import { StreakCard } from './StreakCard';
 
 /** The route passes `personalityLink`, because that feature imports this one. */
 export function DashboardScreen({ personalityLink }: { personalityLink: ReactNode }) {
-  const books = useRecords(useAccount().storage.books);
-  const sessions = useSessions();
+  const { storage } = useAccount();
+  const books = useRecords(storage.books);
+  const sessions = useRecordsWhileFocused(storage.sessions);
   const today = useToday();
   const finishedBookCount = useFinishedBookCount();
   const paddingBottom = useBottomPadding();
