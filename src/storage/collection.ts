@@ -28,6 +28,11 @@ export interface Collection<T extends AnyRecord> {
   put(fields: RecordFields<T>): Promise<boolean>;
   /** Does nothing when the record is absent or `changes` equals its current values. */
   update(id: string, changes: Partial<RecordFields<T>>): Promise<boolean>;
+  /**
+   * Like `update`, for a value that the user did not choose. It adds only 1 ms to `updatedAt`, so
+   * an edit that another device has made since still wins.
+   */
+  updateDerived(id: string, changes: Partial<RecordFields<T>>): Promise<boolean>;
   remove(id: string): Promise<boolean>;
   /** Stores a record that a function returned. It keeps its `updatedAt` and is not uploaded. */
   putFromServer(record: T): Promise<boolean>;
@@ -132,6 +137,14 @@ export function createCollection<T extends AnyRecord>(
     });
   }
 
+  /** Returns null when the record is absent or `changes` equals its current values. */
+  function applyChanges(id: string, changes: Partial<RecordFields<T>>): T | null {
+    const record = get(id);
+    const isChanged =
+      record && Object.entries(changes).some(([key, value]) => record[key as keyof T] !== value);
+    return isChanged ? { ...record, ...changes } : null;
+  }
+
   const put = (fields: object) =>
     writeEdit(schema.parse({ ...fields, updatedAt: 0, deleted: false }));
 
@@ -143,10 +156,16 @@ export function createCollection<T extends AnyRecord>(
     loadForBook: (bookId) => loadRecords(bookId).then(() => getForBook(bookId) ?? []),
     put,
     update(id, changes) {
-      const record = get(id);
-      const isChanged =
-        record && Object.entries(changes).some(([key, value]) => record[key as keyof T] !== value);
-      return isChanged ? put({ ...record, ...changes }) : writeQueue.flush();
+      const record = applyChanges(id, changes);
+      return record ? put(record) : writeQueue.flush();
+    },
+    updateDerived(id, changes) {
+      const record = applyChanges(id, changes);
+      if (record) {
+        const updatedAt = record.updatedAt + 1;
+        setEntry({ record: schema.parse({ ...record, updatedAt }), isUnsynced: true });
+      }
+      return writeQueue.flush();
     },
     remove(id) {
       const record = get(id);

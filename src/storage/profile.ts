@@ -62,11 +62,6 @@ export function updatePreferences(
   return storage.preferences.update(user.id, changes);
 }
 
-/** Raises `updatedAt` by the least amount, so that a goal set on another device still wins. */
-export function refreshTimezone(account: Account): void {
-  const profile = getUser(account);
-  const timezone = account.services.clock.getTimezone();
-  if (profile.timezone === timezone) return;
-  const record: User = { ...profile, timezone, updatedAt: profile.updatedAt + 1 };
-  account.storage.users.replica.setEntry({ record, isUnsynced: true });
+export function refreshTimezone({ user, services, storage }: Account): void {
+  void storage.users.updateDerived(user.id, { timezone: services.clock.getTimezone() });
 }

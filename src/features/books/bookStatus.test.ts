@@ -43,3 +43,14 @@ test('recomputes percentBook when a chapter changes kind', async () => {
   await setChapterKind(account, bookId, 2, 'backMatter');
   expect(account.storage.positions.get(bookId).percentBook).toBe(50);
 });
+
+test('does not make a position recent when a chapter changes kind', async () => {
+  const { positions } = account.storage;
+  await positions.put(createPositionFields(bookId));
+  const { updatedAt } = positions.get(bookId);
+  account.services.clock.advanceTime(60_000);
+
+  await setChapterKind(account, bookId, 2, 'backMatter');
+
+  expect(positions.get(bookId).updatedAt).toBe(updatedAt + 1);
+});

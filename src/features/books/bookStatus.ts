@@ -53,5 +53,5 @@ export async function setChapterKind(
   const { positions } = account.storage;
   const position = positions.get(bookId);
   if (position)
-    await positions.update(bookId, { percentBook: computePercentBook(chapters, position) });
+    await positions.updateDerived(bookId, { percentBook: computePercentBook(chapters, position) });
 }
