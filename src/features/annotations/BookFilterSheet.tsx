@@ -5,6 +5,7 @@ import { FlatList, Pressable } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
+import { sortBooksByTitle } from '@/features/books/sortBooksByTitle';
 import { useAccount } from '@/storage/AccountContext';
 import { useRecords } from '@/storage/hooks';
 
@@ -22,10 +23,7 @@ export function BookFilterSheet({ bookId, onSelect, onClose }: BookFilterSheetPr
   const annotations = useRecords(storage.annotations);
   const annotatedBooks = useMemo(() => {
     const bookIds = new Set(annotations.map((annotation) => annotation.bookId));
-    const collator = new Intl.Collator();
-    return books
-      .filter((book) => bookIds.has(book.id))
-      .sort((first, second) => collator.compare(first.title, second.title));
+    return sortBooksByTitle(books.filter((book) => bookIds.has(book.id)));
   }, [books, annotations]);
   const checkMark = <Icon icon={Check} color="accent-text" />;
 

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
+import { sortBooksByTitle } from '@/features/books/sortBooksByTitle';
 import { useAccount } from '@/storage/AccountContext';
 import { useRecords } from '@/storage/hooks';
 import { useRecordsWhileFocused } from '@/storage/useRecordsWhileFocused';
 
-import { sortBooksByTitle, type LibraryEntry } from './libraryEntries';
+import type { LibraryEntry } from './libraryEntries';
 
 /** Every book with its position, in title order. */
 export function useLibraryEntries(): LibraryEntry[] {

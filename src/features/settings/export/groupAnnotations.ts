@@ -1,6 +1,8 @@
 import type { Annotation } from '@contracts/annotation';
 import type { Book } from '@contracts/book';
 
+import { sortBooksByTitle } from '@/features/books/sortBooksByTitle';
+
 export interface BookAnnotations {
   book: Book;
   /** In reading order. */
@@ -30,9 +32,7 @@ export function groupAnnotations(
   for (const annotation of annotations)
     annotationsByBookId.get(annotation.bookId)?.push(annotation);
 
-  const collator = new Intl.Collator();
-  return books
+  return sortBooksByTitle(books)
     .map((book) => ({ book, annotations: sortByPosition(annotationsByBookId.get(book.id) ?? []) }))
-    .filter((group) => group.annotations.length > 0)
-    .sort((first, second) => collator.compare(first.book.title, second.book.title));
+    .filter((group) => group.annotations.length > 0);
 }
