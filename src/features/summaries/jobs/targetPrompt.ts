@@ -1,6 +1,5 @@
-import { formatCount } from '@/components/format';
-
 import { getChapterLabel } from '../planning/chapterLabels';
+import { formatReadCount } from '../planning/coverage';
 import type { SummaryPlan, Target } from '../planning/summaryPlan';
 
 export interface TargetPrompt {
@@ -60,7 +59,7 @@ export function describeTargetPrompt(
       actionLabel: 'Bring up to date',
     };
   }
-  const chapterCount = formatCount(plan.sendableIndexes.length, 'chapter');
+  const chapterCount = formatReadCount(plan.sendableIndexes.length);
   return {
     title,
     message: `${offer}, from the ${chapterCount} you’ve read.`,

@@ -15,6 +15,10 @@ describe('describeCoverage', () => {
     });
   });
 
+  it('gives no count for a single chapter', () => {
+    expect(describePattern('R-', [0]).source).toBe("From the chapter you've read");
+  });
+
   it('names skipped chapters', () => {
     expect(describePattern('R-R-', [0, 2]).gaps).toEqual([
       'Leaves out Chapter 2, which you skipped.',

@@ -12,6 +12,11 @@ export interface Coverage {
   gaps: string[];
 }
 
+/** Follows "the": "chapter" or "12 chapters". */
+export function formatReadCount(chapterCount: number): string {
+  return chapterCount === 1 ? 'chapter' : formatCount(chapterCount, 'chapter');
+}
+
 /** Describes a result that was made from the chapters at `coveredIndexes`. */
 export function describeCoverage(scope: ReadScope, coveredIndexes: number[]): Coverage {
   const { bodyChapters, readIndexes, heldBackIndex } = scope;
@@ -39,12 +44,11 @@ export function describeCoverage(scope: ReadScope, coveredIndexes: number[]): Co
     gaps.push(`${getChapterLabel(bodyChapters, heldBackIndex)} is added once you finish it.`);
   }
 
-  const chapterCount = formatCount(covered.size, 'chapter');
   return {
     extent: `Through ${getChapterLabel(bodyChapters, lastIndex)}`,
     source:
       covered.size === readIndexes.size
-        ? `From the ${chapterCount} you've read`
+        ? `From the ${formatReadCount(covered.size)} you've read`
         : `From ${covered.size} of the ${readIndexes.size} chapters you've read`,
     gaps,
   };
