@@ -106,7 +106,7 @@ export const pageMessageSchema = z.lazy(() =>
     z.object({ type: z.literal('ready') }),
     /**
      * `forward` and `backward` are page turns, which can enter a neighbouring chapter. `jump` answers
-     * `goTo`. `layout` follows a change of appearance, size or images, and is not navigation.
+     * `goTo`. `layout` follows a change of appearance, size, images or `pageCount`, and is not navigation.
      */
     z.object({
       type: z.literal('pageChanged'),
