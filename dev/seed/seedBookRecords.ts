@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { Book } from '@contracts/book';
@@ -10,8 +11,6 @@ import { loadChapters } from '@/storage/chapters';
 
 import type { SampleAnnotation } from './sampleAnnotations';
 
-const DAY_MS = 24 * 60 * 60 * 1_000;
-
 interface Passage {
   chapterIndex: number;
   text: string;
@@ -20,7 +19,7 @@ interface Passage {
 /** A view of `account` whose clock is `dayCount` days behind. */
 export function rewindClock(account: Account, dayCount: number): Account {
   const { clock } = account.services;
-  const getTime = () => clock.getTime() - dayCount * DAY_MS;
+  const getTime = () => clock.getTime() - dayCount * millisecondsInDay;
   return { ...account, services: { ...account.services, clock: { ...clock, getTime } } };
 }
 

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createPersonality } from '../../functions/src/personality/createPersonality';
 import { EVIDENCE_BY_TYPE } from '../../functions/src/personality/testing/evidenceByType';
 import type { Preview } from '../support/openPreview';
 import type { Scene } from '../support/scene';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function storePersonality(app: Preview, evidence, createdAt = Date.now()): Promise<void> {
   const personality = { ...createPersonality('', evidence, createdAt), updatedAt: Date.now() };
@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     login: 'seeded',
     async run(app, capture) {
       await app.navigate('/personality');
-      await storePersonality(app, EVIDENCE_BY_TYPE[0][1], Date.now() - 9 * DAY_MS);
+      await storePersonality(app, EVIDENCE_BY_TYPE[0][1], Date.now() - 9 * millisecondsInDay);
       await app.page.getByRole('button', { name: 'Update' }).waitFor();
       await capture('personality-outdated');
     },

@@ -4,6 +4,9 @@ const RIGHT_TO_LEFT_LANGUAGE_PATTERN = /^(?:ar|ara|ckb|dv|fa|fas|he|heb|iw|ps|sd
 export const UNSPACED_SCRIPT_RANGES =
   '\\u3041-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff66-\\uff9f';
 
+/** Matches one of those characters, or their punctuation. */
+export const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPT_RANGES}\\u3001-\\u303f\\uff01-\\uff1f]`;
+
 export function getDirection(language: string | null): 'ltr' | 'rtl' {
   return RIGHT_TO_LEFT_LANGUAGE_PATTERN.test(language ?? '') ? 'rtl' : 'ltr';
 }

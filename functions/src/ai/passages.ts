@@ -24,8 +24,8 @@ export function createChapterPassage({ chapterIndex, body }: ChapterText): Passa
 /** Holds no indexes: they differ from the book's own chapter numbers, so a model would miscount. */
 export function formatPassages(passages: Passage[]): string {
   return passages
-    .flatMap(({ tagName, firstIndex, text }, position) => {
-      const previous = passages[position - 1];
+    .flatMap(({ tagName, firstIndex, text }, passageIndex) => {
+      const previous = passages[passageIndex - 1];
       const followsGap = previous !== undefined && firstIndex > previous.lastIndex + 1;
       return [...(followsGap ? ['<gap/>'] : []), formatData(tagName, text)];
     })

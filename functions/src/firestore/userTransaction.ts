@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { computeHash } from '../computeHash';
 import { ApiError } from '../http/ApiError';
 import { database } from './database';
 
@@ -10,7 +9,7 @@ import { database } from './database';
  * they next connect. It is therefore empty, and named by a hash instead of `userId`.
  */
 function getDeletedUserReference(userId: string) {
-  return database.collection('deletedUsers').doc(createHash('sha256').update(userId).digest('hex'));
+  return database.collection('deletedUsers').doc(computeHash(userId));
 }
 
 /** After this resolves, no `runUserTransaction` of `userId` commits. */

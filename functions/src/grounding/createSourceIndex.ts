@@ -10,7 +10,7 @@ const MIN_HAN_PART_LENGTH = 2;
 
 /** "Hay Market" also grounds "Haymarket". */
 function joinNeighbours(words: string[]): string[] {
-  return words.slice(1).map((word, position) => `${words[position]}${word}`);
+  return words.slice(1).map((word, index) => `${words[index]}${word}`);
 }
 
 export type SourceIndex = ReturnType<typeof createSourceIndex>;

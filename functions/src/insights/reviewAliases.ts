@@ -19,7 +19,7 @@ async function findConfirmedStatements(statements: string[], context: RequestCon
     { prompt: { instructions: identityInstructions, data }, schema: verdictsSchema },
     context,
   );
-  return statements.filter((_, position) => output.isSamePerson[position]);
+  return statements.filter((_, index) => output.isSamePerson[index]);
 }
 
 /** The description is removed too, because it can state the identity that the alias claimed. */

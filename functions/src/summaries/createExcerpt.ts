@@ -20,7 +20,7 @@ export function createExcerpt(passages: Passage[], maxLength: number): string {
   for (let count = sentences.length; count > 0; count -= 1) {
     const excerpt = Array.from(
       { length: count },
-      (_, position) => sentences[Math.floor((position * sentences.length) / count)],
+      (_, index) => sentences[Math.floor((index * sentences.length) / count)],
     ).join('\n');
     if (excerpt.length <= maxLength) return excerpt;
   }

@@ -5,10 +5,10 @@ import { getStorySoFarId, isStorySoFarCurrent, storySoFarSchema } from '@contrac
 
 import { assertWithinUptoChapter } from '../ai/assertWithinUptoChapter';
 import type { BookContext } from '../ai/bookTransaction';
-import { computeHash } from '../ai/computeHash';
 import { sortByChapterIndex } from '../ai/passages';
 import { runWithLease } from '../ai/runWithLease';
 import { getNextTimestamp, loadResult, storeResult } from '../ai/storedResults';
+import { computeHash } from '../computeHash';
 import type { RequestContext } from '../http/RequestContext';
 import { generateStoryContent } from './generateStoryContent';
 import { incrementCounter, keepCounter } from './regeneration';

@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { runBookTransaction, type BookContext } from '../ai/bookTransaction';
-import { computeHash } from '../ai/computeHash';
 import { generateGrounded, groundedOutputSchema } from '../ai/generateGrounded';
 import {
   createChapterPassage,
@@ -11,6 +10,7 @@ import {
   type ChapterText,
   type Passage,
 } from '../ai/passages';
+import { computeHash } from '../computeHash';
 import { getUserReference } from '../firestore/database';
 import { ApiError } from '../http/ApiError';
 import blockInstructions from '../prompts/block.md';

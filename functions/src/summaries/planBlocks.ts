@@ -74,8 +74,8 @@ export function formatStoryData(blocks: Block[], recentChapters: ChapterText[]):
   }));
 
   for (let briefCount = 0; ; briefCount += 1) {
-    const blockPassages = blocks.map((block, position) =>
-      createBlockPassage(block, position < briefCount ? block.briefSummary : block.summary),
+    const blockPassages = blocks.map((block, blockIndex) =>
+      createBlockPassage(block, blockIndex < briefCount ? block.briefSummary : block.summary),
     );
     const data = formatPassages([...blockPassages, ...chapterPassages]);
     if (data.length <= STORY_DATA_BUDGET || briefCount === blocks.length) return data;

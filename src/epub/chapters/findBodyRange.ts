@@ -161,11 +161,11 @@ function listEdgeIndexes(
     MIN_CHAPTER_WORD_COUNT,
   );
   let wordCount = 0;
-  const lastPosition = indexes.findIndex((index) => {
+  const lastIndex = indexes.findIndex((index) => {
     if (!isMatter(declaredKinds[index])) wordCount += book.countWords(segments[index] as Segment);
     return wordCount > maxWordCount;
   });
-  return lastPosition < 0 ? indexes : indexes.slice(0, lastPosition + 1);
+  return lastIndex < 0 ? indexes : indexes.slice(0, lastIndex + 1);
 }
 
 function isChapterLike(segment: Segment, declaredKind: ChapterKind | null | undefined): boolean {

@@ -23,7 +23,7 @@ export type LabelType =
 
 export const MAX_LABEL_LENGTH = 200;
 
-const ROMAN_NUMERAL = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
+export const ROMAN_NUMERAL = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
 const WORD_END = "(?![\\da-z\\u00c0-\\u04ff'’])";
 /** Four digits are a year, unless a word such as "Chapter" precedes them. */
 const BARE_NUMBER = `(?:\\d{1,3}|${ROMAN_NUMERAL}|${CARDINAL_WORD}(?:[- ]${CARDINAL_WORD})?)`;

@@ -101,8 +101,8 @@ export function createCfiConverter(
 
 /** Orders points as the standard does: step by step, with an ancestor before its descendants. */
 function comparePoints(first: CfiPoint, second: CfiPoint): number {
-  for (const [position, { index }] of first.steps.entries()) {
-    const difference = index - (second.steps[position]?.index ?? -1);
+  for (const [depth, { index }] of first.steps.entries()) {
+    const difference = index - (second.steps[depth]?.index ?? -1);
     if (difference !== 0) return difference;
   }
   return (

@@ -1,12 +1,11 @@
 import { MAX_CHAPTER_TEXT_LENGTH } from '@contracts/limits';
 
-import { UNSPACED_SCRIPT_RANGES } from '../language';
+import { UNSPACED_CHARACTER } from '../language';
 import type { TextRange } from '../types';
 import { findFirstIndex } from './findFirstIndex';
 import type { RenderedChapter, Run } from './renderChapter';
 
 const OMISSION_MARKER = '\n[…]\n';
-const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPT_RANGES}\\u3001-\\u303f\\uff01-\\uff1f]`;
 /** A line feed between two Han characters is a wrap in the source file, not a space. */
 const SOURCE_WRAP_PATTERN = new RegExp(
   `(${UNSPACED_CHARACTER})\\n[ \\t\\n]*(?=${UNSPACED_CHARACTER})`,

@@ -1,4 +1,4 @@
-import { UNSPACED_SCRIPT_RANGES } from '../language';
+import { UNSPACED_CHARACTER } from '../language';
 import type { SearchMatch } from '../types';
 import { findFirstIndex } from './findFirstIndex';
 import { isReadAloud } from './plainText';
@@ -12,9 +12,7 @@ const EXCERPT_CONTEXT_LENGTH = 60;
 const IGNORED_CHARACTER =
   '[\\u0300-\\u036f\\u0591-\\u05bd\\u05bf-\\u05c7\\u064b-\\u065f\\u00ad\\u200b-\\u200d\\u2060\\ufeff]';
 const IGNORED_CHARACTERS_PATTERN = new RegExp(IGNORED_CHARACTER, 'g');
-const UNSPACED_CHARACTER_PATTERN = new RegExp(
-  `[${UNSPACED_SCRIPT_RANGES}\\u3001-\\u303f\\uff01-\\uff1f]`,
-);
+const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER);
 const ACCENTED_LETTER_PATTERN =
   /[\u00c0-\u024f\u0386-\u03ce\u0400-\u040f\u0450-\u045f\u1e00-\u1fff]/g;
 /** Equivalences that Unicode decomposition does not give. */

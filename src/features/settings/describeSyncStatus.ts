@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { formatCount } from '@/components/format';
 import type { SyncState } from '@/features/sync/syncEngine';
-
-const MINUTE_MS = 60_000;
 
 export interface SyncFacts extends SyncState {
   isEnabled: boolean;
@@ -19,7 +18,7 @@ export interface SyncStatus {
 
 function describeLastSync(lastSyncedAt: number | null, now: number): string {
   if (lastSyncedAt === null) return 'Not synced yet';
-  if (now - lastSyncedAt < MINUTE_MS) return 'Synced just now';
+  if (now - lastSyncedAt < millisecondsInMinute) return 'Synced just now';
   return `Synced ${formatDistanceStrict(lastSyncedAt, now, { addSuffix: true })}`;
 }
 

@@ -3,10 +3,9 @@ import { Text as NativeText, View } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
 import { Text } from '@/components/Text';
+import { getDirection } from '@/epub/language';
 
 import { markdownParser } from './markdown';
-
-const RTL_LANGUAGE_PATTERN = /^(ar|fa|he|ps|ur|yi)(-|$)/i;
 
 const renderChildren: RenderFunction = ({ key }, children) => (
   <Fragment key={key}>{children}</Fragment>
@@ -61,16 +60,12 @@ function createRules(writingDirection: 'ltr' | 'rtl'): RenderRules {
   };
 }
 
-const LTR_RULES = createRules('ltr');
-const RTL_RULES = createRules('rtl');
+const RULES_BY_DIRECTION = { ltr: createRules('ltr'), rtl: createRules('rtl') };
 
 /** Renders model output, which is untrusted, without links, images or HTML. */
 export function ModelText({ markdown, language }: { markdown: string; language: string }) {
   return (
-    <Markdown
-      markdownit={markdownParser}
-      rules={RTL_LANGUAGE_PATTERN.test(language) ? RTL_RULES : LTR_RULES}
-    >
+    <Markdown markdownit={markdownParser} rules={RULES_BY_DIRECTION[getDirection(language)]}>
       {markdown}
     </Markdown>
   );

@@ -1,8 +1,9 @@
 import type { Chapter } from '@contracts/chapter';
 
+import { ROMAN_NUMERAL } from '@/epub/chapters/labels';
+
 const DIVISION = 'chapter|book|part|volume|letter|canto|act|scene|stave|section';
 const SMALL_NUMBER = 'one|two|three|four|five|six|seven|eight|nine';
-const ROMAN_NUMERAL = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
 const NUMBER =
   `\\d+|${ROMAN_NUMERAL}|(?:twen|thir|for|fif|six|seven|eigh|nine)ty(?:[- ](?:${SMALL_NUMBER}))?|` +
   `(?:thir|four|fif|six|seven|eigh|nine)teen|ten|eleven|twelve|${SMALL_NUMBER}`;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { COLLECTION_NAMES } from '@contracts/collections';
 import { TEST_USER } from '@dev/fakes/createFakeAuth';
 
@@ -18,8 +20,7 @@ import { synchronizeRecords } from '../../../../functions/src/sync/synchronizeRe
 import { syncAccount } from '../syncAccount';
 import { createRandom } from './createRandom';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const CLOCK_OFFSETS_MS = [0, -3 * DAY_MS, 400 * DAY_MS];
+const CLOCK_OFFSETS_MS = [0, -3 * millisecondsInDay, 400 * millisecondsInDay];
 const PROBABILITIES = { sync: 0.12, restart: 0.03, fault: 0.12, editDuringRequest: 0.2 };
 
 class NetworkFault extends Error {}
