@@ -207,7 +207,7 @@ export class MarkupParser implements TokenizerCallbacks {
     this.decodeRawText();
     // XML normalises line ends before CFI offsets are counted.
     const text = this.decodedText.includes('\r')
-      ? this.decodedText.replace(/\r\n?/g, '\n')
+      ? this.decodedText.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
       : this.decodedText;
     this.handler.onText({
       text,
