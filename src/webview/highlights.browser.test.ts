@@ -110,3 +110,22 @@ test('clears a selection on an edge tap, without turning the page', async () => 
   await reader.getLastMessage('selectionCleared');
   expect(await reader.getPosition()).toMatchObject({ pageIndex: 0 });
 });
+
+test.each([
+  ['left-to-right', {}],
+  ['right-to-left', { pageProgression: 'rtl' }],
+  ['vertical', { pageProgression: 'rtl', css: 'html { writing-mode: vertical-rl }' }],
+])('keeps a selection that is dragged into the margin on its %s page', async (_, flowFields) => {
+  const book = { ...describeBook(createParagraphs(40)), ...flowFields };
+  const reader = await openBook(book, { target: 2000, isMobile: false });
+  const { visibleRange } = await reader.getPosition();
+  const { rect } = (await reader.listVisibleCharacters())[10];
+
+  await reader.page.mouse.move(rect.x + 2, rect.y + 2);
+  await reader.page.mouse.down();
+  await reader.page.mouse.move(5, 350, { steps: 2 });
+
+  const { range } = await reader.getLastMessage('selected');
+  expect(range.start).toBeGreaterThanOrEqual(visibleRange.start);
+  expect(range.end).toBeLessThanOrEqual(visibleRange.end);
+});

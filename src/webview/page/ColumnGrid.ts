@@ -40,10 +40,18 @@ export class ColumnGrid {
    * paints the whole chapter whenever the track slides.
    */
   getClipPath(column: number): string {
-    const { x, y } = this.getTranslation(Math.round(column / CLIP_RADIUS) * CLIP_RADIUS);
-    const radiusX = CLIP_RADIUS * this.track.offsetWidth;
-    const radiusY = CLIP_RADIUS * this.track.offsetHeight;
-    return `inset(${-y - radiusY}px ${x - radiusX}px ${y - radiusY}px ${-x - radiusX}px)`;
+    const pageSize = this.flow === 'down' ? this.track.offsetHeight : this.track.offsetWidth;
+    const centerColumn = Math.round(column / CLIP_RADIUS) * CLIP_RADIUS;
+    const start = `${(centerColumn - CLIP_RADIUS) * pageSize}px`;
+    const end = `calc(100% - ${(centerColumn + CLIP_RADIUS + 1) * pageSize}px)`;
+    switch (this.flow) {
+      case 'right':
+        return `inset(0 ${end} 0 ${start})`;
+      case 'left':
+        return `inset(0 ${start} 0 ${end})`;
+      case 'down':
+        return `inset(${start} 0 ${end} 0)`;
+    }
   }
 
   private projectRect(rect: DOMRect, origin: DOMRect): [start: number, end: number, size: number] {

@@ -67,10 +67,16 @@ body {
 /* WebKit creates no columns for `column-count: 1`, so the size of a column is given instead. */
 .hitherto-columns {
   position: absolute;
-  top: var(--block-margin);
-  left: var(--side-margin);
+  inset-block-start: 0;
+  inset-inline-start: 0;
   width: var(--text-width);
   height: var(--text-height);
+  padding: var(--block-margin) var(--side-margin);
+  /*
+   * Extends the box under the later columns. Chromium otherwise resolves a point in their margins
+   * against the first column, and a selection dragged there runs back to the first page.
+   */
+  padding-inline-end: calc(1000 * var(--page-width));
   column-width: var(--text-width);
   column-gap: calc(2 * var(--side-margin));
   column-fill: auto;
