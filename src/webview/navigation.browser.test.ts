@@ -218,6 +218,18 @@ describe('the reflection question', () => {
     expect(await reader.getPosition()).toMatchObject({ chapterIndex: 1 });
   });
 
+  test('takes no keyboard focus in a neighbouring chapter', async () => {
+    const reader = await openBook(BOOK);
+    await reader.addChapter(1);
+    await reader.send({ ...QUESTION, chapterIndex: 1 });
+    const button = reader.page.getByText('Write a thought');
+    await button.waitFor();
+
+    await button.focus();
+
+    expect(await button.evaluate((element) => element.matches(':focus'))).toBe(false);
+  });
+
   test('is not chapter text', async () => {
     const reader = await openLastPage();
     expect((await reader.getPosition()).visibleRange.end).toBe(reader.chapter.text.length);

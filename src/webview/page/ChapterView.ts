@@ -107,9 +107,10 @@ export class ChapterView {
     this.pageMap = null;
   }
 
-  /** `inert` would also do, but changing it recomputes the style of the whole chapter. */
+  /** Changing `inert` recomputes every descendant's style, so only the focusable footer has it. */
   setIsCurrent(isCurrent: boolean): void {
     this.element.ariaHidden = String(!isCurrent);
+    this.footer.inert = !isCurrent;
   }
 
   setHighlights(highlights: Highlight[]): void {
