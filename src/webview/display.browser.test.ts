@@ -162,6 +162,20 @@ describe('pagination', () => {
     expect(await image.evaluate((element) => getComputedStyle(element).float)).toBe(expectedFloat);
   });
 
+  test('leaves a gap between a wide floated image and the text below it', async () => {
+    const reader = await openBook({
+      ...describeBook(`<p><img src="plate.svg" style="float: left" alt=""/>Cranes.</p>${FILLER}`),
+      entries: { 'OEBPS/plate.svg': createSvgImage(280, 100) },
+    });
+    await reader.sendImages();
+
+    const image = await reader.page.locator('img').boundingBox();
+    const { rect } = (await reader.listVisibleCharacters()).find(
+      ({ textOffset }) => textOffset === reader.findRange('Cranes').start,
+    );
+    expect(rect.top - (image.y + image.height)).toBeGreaterThan(6);
+  });
+
   test('scales a large image to fit one page', async () => {
     const entries = { 'OEBPS/plate.svg': createSvgImage(1500, 4000) };
     const reader = await openBook({

@@ -26,7 +26,7 @@
 .hitherto-content [data-unfloated] {
   display: block !important;
   float: none !important;
-  margin-inline: auto !important;
+  margin: 0.5em auto !important;
 }
 
 .hitherto-content [data-fitted] {
