@@ -1,4 +1,4 @@
-import { type HostMessage, hostMessageSchema, type PageMessage } from '../messages';
+import type { HostMessage, PageMessage } from '../messages';
 
 declare global {
   interface Window {
@@ -10,13 +10,11 @@ export function postToHost(message: PageMessage): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-/** Handles valid messages one at a time, in order. An invalid message is logged and skipped. */
+/** Handles messages one at a time, in order. One that fails is logged and skipped. */
 export function listenToHost(handleMessage: (message: HostMessage) => void | Promise<void>): void {
   let queue = Promise.resolve();
   const enqueueMessage = (event: MessageEvent<string>) => {
-    queue = queue
-      .then(() => handleMessage(hostMessageSchema.parse(JSON.parse(event.data))))
-      .catch(console.error);
+    queue = queue.then(() => handleMessage(JSON.parse(event.data))).catch(console.error);
   };
   // react-native-webview dispatches on `window` on iOS and on `document` on Android. A capturing
   // listener on `window` receives both.

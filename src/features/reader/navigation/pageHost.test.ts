@@ -2,8 +2,17 @@ import { createRecordingHost } from '@/webview/testing/createRecordingHost';
 
 import { locateChapterStart } from './destination';
 
-async function getJumpMessage(content) {
-  const host = createRecordingHost({ loadChapter: async () => ({ index: 0, ...content }) });
+async function getJumpMessage(contentFields) {
+  const content = {
+    index: 0,
+    html: '',
+    css: '',
+    language: 'en',
+    direction: 'ltr',
+    writingMode: 'horizontal-tb',
+    ...contentFields,
+  };
+  const host = createRecordingHost({ pageProgression: 'ltr', loadChapter: async () => content });
   await host.showDestination(locateChapterStart(0));
   return host.takeMessages().find(({ type }) => type === 'goTo');
 }
@@ -16,4 +25,14 @@ test('allows a partial layout for a jump into a chapter of text', async () => {
 test('requires the whole layout for a jump into a picture chapter', async () => {
   const message = await getJumpMessage({ text: 'x'.repeat(100), imagePaths: ['a', 'b'] });
   expect(message.allowsPartialLayout).toBe(false);
+});
+
+test('logs a message that violates its schema instead of sending it', () => {
+  const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const host = createRecordingHost({});
+
+  host.postMessage({ type: 'goTo', chapterIndex: -1, target: 'start' });
+
+  expect(host.takeMessages()).toEqual([]);
+  expect(logError).toHaveBeenCalledTimes(1);
 });

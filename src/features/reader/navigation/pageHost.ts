@@ -3,7 +3,7 @@ import type { Appearance } from '@contracts/user';
 
 import type { ChapterContent, OpenedBook } from '@/epub/types';
 import type { ReaderWebViewHandle } from '@/services/services';
-import type { Face, Highlight, HostMessage } from '@/webview/messages';
+import { hostMessageSchema, type Face, type Highlight, type HostMessage } from '@/webview/messages';
 import { selectFaces } from '@/webview/selectFaces';
 
 import { createAppearanceMessage } from '../createAppearanceMessage';
@@ -36,7 +36,10 @@ export function createPageHost({ getOpenedBook, getAnnotations }: PageHostOption
   let hasPageStarted = false;
 
   function postMessage(message: HostMessage): void {
-    if (hasPageStarted) webView?.postMessage(JSON.stringify(message));
+    if (!hasPageStarted) return;
+    const { error } = hostMessageSchema.safeParse(message);
+    if (error) console.error(error);
+    else webView?.postMessage(JSON.stringify(message));
   }
 
   function sendHighlights(content: ChapterContent): void {
