@@ -118,3 +118,21 @@ test("ends the last page's visibleRange at the text's length", async () => {
 
   expect([visibleRange.end, pageIndex]).toEqual([reader.chapter.text.length, pageCount - 1]);
 });
+
+test('shows no text of the previous chapter after a turn during a rotation', async () => {
+  const book = describeBook(createParagraphs(40), createParagraphs(40, 101));
+  const reader = await openBook(book, { target: 'end', viewport: { width: 844, height: 300 } });
+  await reader.addChapter(1);
+  // `resize` precedes the page's own observer, so this turn moves chapters of the old width.
+  await reader.page.evaluate(() => {
+    const data = JSON.stringify({ type: 'turnPage', direction: 'forward' });
+    addEventListener('resize', () => dispatchEvent(new MessageEvent('message', { data })));
+  });
+
+  await reader.resize({ width: 390, height: 700 });
+
+  const lastParagraphRight = await reader.page
+    .getByText('Entry 40 of')
+    .evaluate((element) => element.getBoundingClientRect().right);
+  expect(lastParagraphRight).toBeLessThanOrEqual(0);
+});

@@ -66,6 +66,8 @@ export class Reader {
     if (!this.pageSize) postToHost({ type: 'ready' });
     this.pageSize = { width, height };
     this.updateLayoutStyle();
+    // A neighbour of the old width can reach into the viewport.
+    for (const view of this.views.values()) view.invalidateLayout();
     this.paginator.restoreAnchor();
   }
 
