@@ -136,3 +136,21 @@ test('shows no text of the previous chapter after a turn during a rotation', asy
     .evaluate((element) => element.getBoundingClientRect().right);
   expect(lastParagraphRight).toBeLessThanOrEqual(0);
 });
+
+test('reopens each page from its visibleRange when a float moves past later text', async () => {
+  const figure =
+    '<div style="float: left; margin: 1em"><img src="plate.svg" alt=""/><p>A caption</p></div>';
+  const html = createParagraphs(2) + figure + createParagraphs(20, 3);
+  const book = { ...ILLUSTRATED_BOOK, ...describeBook(html) };
+  const reader = await openBook(book, { viewport: { width: 844, height: 330 } });
+  await reader.sendImages();
+  const pages = await reader.listPages();
+
+  const reopenedIndexes = [];
+  for (const { visibleRange } of pages) {
+    await reader.goTo(visibleRange.start);
+    reopenedIndexes.push((await reader.getPosition()).pageIndex);
+  }
+
+  expect(reopenedIndexes).toEqual(pages.map(({ pageIndex }) => pageIndex));
+});

@@ -30,9 +30,23 @@ function skipWhitespace({ node, nodeOffset }: ContentItem, textOffset: number): 
   return textOffset + Math.max(remainder.search(/\S/), 0);
 }
 
+/**
+ * A float that does not fit moves to a later column than the text that follows it, so its offset
+ * is not where that page starts. The cells of a split row are also out of order, but hold the text.
+ */
+function removeDisplacedFloats(items: MeasuredItem[]): MeasuredItem[] {
+  let followingColumn = Infinity;
+  const isKept = ({ node, firstColumn }: MeasuredItem) => {
+    followingColumn = Math.min(followingColumn, firstColumn);
+    return firstColumn === followingColumn || node.parentElement?.closest('tr');
+  };
+  return [...items].reverse().filter(isKept).reverse();
+}
+
 /** One layout of a chapter. A page is a column that has content, so no page is blank. */
 export class PageMap {
   private readonly items: MeasuredItem[] = [];
+  private readonly orderedItems: MeasuredItem[];
   private readonly columns: number[];
 
   constructor(
@@ -49,6 +63,7 @@ export class PageMap {
       this.items.push({ ...item, firstColumn, lastColumn });
       for (let column = firstColumn; column <= lastColumn; column++) columns.add(column);
     }
+    this.orderedItems = removeDisplacedFloats(this.items);
     this.columns = [...columns].sort((first, second) => first - second);
   }
 
@@ -80,7 +95,7 @@ export class PageMap {
 
   private findFirstItem(pageIndex: number): MeasuredItem | undefined {
     const column = this.columns[pageIndex] ?? Infinity;
-    return this.items.find((item) => item.lastColumn >= column);
+    return this.orderedItems.find((item) => item.lastColumn >= column);
   }
 
   private findPageStart(pageIndex: number): number {
