@@ -113,7 +113,7 @@ test('shows markup in a question as text', async () => {
   expect(await reader.page.getByText('<b>Why?</b>').count()).toBe(1);
 });
 
-test('skips a message that fails, and handles the next', async () => {
+test('skips a message whose handler throws, and handles the next', async () => {
   const reader = await openBook(describeBook(createParagraphs(30)));
 
   await reader.send(

@@ -154,3 +154,13 @@ test('reopens each page from its visibleRange when a float moves past later text
 
   expect(reopenedIndexes).toEqual(pages.map(({ pageIndex }) => pageIndex));
 });
+
+test('leaves the later pages of a long float out of the first visibleRange', async () => {
+  const aside = `<aside style="float: right; width: 40%">${createParagraphs(8, 2)}</aside>`;
+  const html = createParagraphs(1) + aside + createParagraphs(2, 10);
+  const reader = await openBook(describeBook(html), { viewport: { width: 844, height: 330 } });
+
+  const { visibleRange } = await reader.getPosition();
+
+  expect(visibleRange.end).toBeLessThan(reader.findRange('Entry 8 of').start);
+});

@@ -31,16 +31,18 @@ function skipWhitespace({ node, nodeOffset }: ContentItem, textOffset: number): 
 }
 
 /**
- * A float that does not fit moves to a later column than the text that follows it, so its offset
- * is not where that page starts. The cells of a split row are also out of order, but hold the text.
+ * A float that does not fit can skip a column, which the text after it then fills. That column must
+ * not start at the float's offset, so this removes each item that skips such a column.
  */
-function removeDisplacedFloats(items: MeasuredItem[]): MeasuredItem[] {
-  let followingColumn = Infinity;
-  const isKept = ({ node, firstColumn }: MeasuredItem) => {
-    followingColumn = Math.min(followingColumn, firstColumn);
-    return firstColumn === followingColumn || node.parentElement?.closest('tr');
-  };
-  return [...items].reverse().filter(isKept).reverse();
+function removeDisplacedItems(items: MeasuredItem[]): MeasuredItem[] {
+  let nextColumn = 0;
+  return items.filter(({ firstColumn, lastColumn }, index) => {
+    const isInNextColumn = (item: MeasuredItem) =>
+      item.firstColumn <= nextColumn && nextColumn <= item.lastColumn;
+    if (firstColumn > nextColumn && items.slice(index).some(isInNextColumn)) return false;
+    nextColumn = Math.max(nextColumn, lastColumn + 1);
+    return true;
+  });
 }
 
 /** One layout of a chapter. A page is a column that has content, so no page is blank. */
@@ -63,7 +65,7 @@ export class PageMap {
       this.items.push({ ...item, firstColumn, lastColumn });
       for (let column = firstColumn; column <= lastColumn; column++) columns.add(column);
     }
-    this.orderedItems = removeDisplacedFloats(this.items);
+    this.orderedItems = removeDisplacedItems(this.items);
     this.columns = [...columns].sort((first, second) => first - second);
   }
 

@@ -10,7 +10,7 @@ export function postToHost(message: PageMessage): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-/** Handles messages one at a time, in order. One that fails is logged and skipped. */
+/** Handles messages one at a time, in order. One whose handler throws is logged and skipped. */
 export function listenToHost(handleMessage: (message: HostMessage) => void | Promise<void>): void {
   let queue = Promise.resolve();
   const enqueueMessage = (event: MessageEvent<string>) => {
