@@ -57,7 +57,7 @@ function isSafeValue(value: string): boolean {
   return remainder === value ? PLAIN_VALUE_PATTERN.test(value) : isSafeValue(remainder);
 }
 
-/** `rem` would follow the reader's font size, and `vw` the screen instead of the page's viewport. */
+/** `rem` would follow the WebView's default size, and `vw` the screen instead of the viewport. */
 function convertUnits(value: string): string {
   return value
     .replace(/([\d.]+)rem\b/g, (_, amount: string) => `${Number(amount) * PIXELS_PER_REM}px`)
